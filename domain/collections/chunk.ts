@@ -1,0 +1,6 @@
+export function splitIntoChunks<T>(items: readonly T[], chunkSize: number): T[][] {
+  const chunkCount = Math.ceil(items.length / chunkSize);
+  return Array.from({ length: chunkCount }, (_, index) =>
+    items.slice(index * chunkSize, (index + 1) * chunkSize),
+  );
+}

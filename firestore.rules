@@ -1,0 +1,227 @@
+rules_version = '2';
+
+// Everything that is not allowed here is denied, and is left to the Cloud Functions.
+// Limits repeat the constants in domain/; boundary tests keep the two equal.
+service cloud.firestore {
+  match /databases/{database}/documents {
+
+    // Callers
+
+    function isSignedIn() {
+      return request.auth != null;
+    }
+
+    function isUser(userId) {
+      return request.auth.uid == userId;
+    }
+
+    function getData(collectionName, id) {
+      return get(/databases/$(database)/documents/$(collectionName)/$(id)).data;
+    }
+
+    // Fails for a signed-out caller and for a deleted user, whose token outlives the profile.
+    function getProfile() {
+      return getData('users', request.auth.uid);
+    }
+
+    function isStoreOwner(storeId) {
+      return getProfile().storeId == storeId && !getProfile().isDeleting && storeId != null;
+    }
+
+    function isActiveUser(userId) {
+      return isUser(userId) && !getProfile().isDeleting;
+    }
+
+    // Fields
+
+    function changesOnly(fieldNames) {
+      return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fieldNames);
+    }
+
+    function hasOnlyFields(fieldNames) {
+      return request.resource.data.keys().hasOnly(fieldNames);
+    }
+
+    function isText(value, minLength, maxLength) {
+      return value is string && value.trim().size() >= minLength && value.size() <= maxLength;
+    }
+
+    function isInRange(value, minimum, maximum) {
+      return value >= minimum && value <= maximum;
+    }
+
+    function isMediaUrl(value) {
+      return isText(value, 1, 500);
+    }
+
+    function isOptionalMediaUrl(value) {
+      return value == null || isMediaUrl(value);
+    }
+
+    function isOptionalPrice(value) {
+      return value == null || isInRange(value, 0, 999999999);
+    }
+
+    function isCurrency(value) {
+      return value.matches('[A-Z]{3}');
+    }
+
+    function isAvailability(value) {
+      return value in ['in_stock', 'limited', 'out'];
+    }
+
+    // Users
+
+    function isValidUser(user) {
+      return isText(user.displayName, 1, 50)
+        && user.locationMode in [null, 'device', 'manual']
+        && (user.homeLat == null || isInRange(user.homeLat, -90, 90))
+        && (user.homeLng == null || isInRange(user.homeLng, -180, 180))
+        && (user.homeLabel == null || isText(user.homeLabel, 0, 100))
+        && user.radiusKm in [1, 3, 5, 10, 25];
+    }
+
+    match /users/{userId} {
+      allow get: if isUser(userId);
+      allow update: if isActiveUser(userId)
+        && changesOnly(['displayName', 'locationMode', 'homeLat', 'homeLng', 'homeLabel', 'radiusKm'])
+        && isValidUser(request.resource.data);
+    }
+
+    // Stores
+
+    function isStoreVisible(store) {
+      return store.status == 'active' && store.moderationStatus == 'visible';
+    }
+
+    function isValidStore(store) {
+      return isText(store.name, 2, 60)
+        && store.category in ['fashion', 'electronics', 'food', 'home_essentials',
+          'professional_services', 'specific_products']
+        && isText(store.description, 0, 500)
+        && isText(store.address, 0, 200)
+        && isInRange(store.lat, -90, 90)
+        && isInRange(store.lng, -180, 180)
+        && store.geohash.matches('[0-9b-hjkmnp-z]{10}')
+        && (store.phone == null || store.phone.matches('[+][1-9][0-9]{6,14}'))
+        && isText(store.hours, 0, 300)
+        && isCurrency(store.currency)
+        && isText(store.timeZone, 1, 64)
+        && isOptionalMediaUrl(store.coverUrl)
+        && store.status in ['active', 'hidden'];
+    }
+
+    match /stores/{storeId} {
+      allow read: if isSignedIn() && isStoreVisible(resource.data);
+      allow get: if isUser(resource.data.ownerId);
+      allow update: if isStoreOwner(storeId)
+        && changesOnly(['name', 'category', 'description', 'address', 'lat', 'lng', 'geohash',
+          'phone', 'hours', 'currency', 'timeZone', 'coverUrl', 'status'])
+        && isValidStore(request.resource.data);
+    }
+
+    // Products, offers and reels
+
+    function isContentVisible(content) {
+      return isSignedIn()
+        && content.moderationStatus == 'visible'
+        && isStoreVisible(getData('stores', content.storeId));
+    }
+
+    function isNewContent(id, content) {
+      return id.matches('[A-Za-z0-9]{1,64}')
+        && content.likeCount == 0
+        && content.moderationStatus == 'visible'
+        && content.moderationReason == null
+        && content.createdAt == request.time;
+    }
+
+    function isOwnerWrite(content) {
+      return isStoreOwner(content.storeId) && content.updatedAt == request.time;
+    }
+
+    function isValidImageList(urls) {
+      return urls is list
+        && urls.size() <= 5
+        && (urls.size() < 1 || isMediaUrl(urls[0]))
+        && (urls.size() < 2 || isMediaUrl(urls[1]))
+        && (urls.size() < 3 || isMediaUrl(urls[2]))
+        && (urls.size() < 4 || isMediaUrl(urls[3]))
+        && (urls.size() < 5 || isMediaUrl(urls[4]));
+    }
+
+    function isValidProduct(product) {
+      return isText(product.title, 1, 80)
+        && isText(product.description, 0, 2000)
+        && isOptionalPrice(product.price)
+        && isCurrency(product.currency)
+        && isValidImageList(product.imageUrls)
+        && isAvailability(product.availability);
+    }
+
+    match /products/{productId} {
+      allow get: if isContentVisible(resource.data);
+      allow read, delete: if isStoreOwner(resource.data.storeId);
+      allow create: if isOwnerWrite(request.resource.data)
+        && hasOnlyFields(['storeId', 'title', 'description', 'price', 'currency', 'imageUrls',
+          'availability', 'likeCount', 'moderationStatus', 'moderationReason', 'createdAt',
+          'updatedAt'])
+        && isNewContent(productId, request.resource.data)
+        && isValidProduct(request.resource.data);
+      allow update: if isOwnerWrite(request.resource.data)
+        && changesOnly(['title', 'description', 'price', 'currency', 'imageUrls', 'availability',
+          'updatedAt'])
+        && isValidProduct(request.resource.data);
+    }
+
+    function isValidOffer(offer) {
+      return isText(offer.title, 1, 80)
+        && isText(offer.details, 0, 500)
+        && isText(offer.discountText, 1, 24)
+        && offer.startsAt is timestamp
+        && offer.endsAt > offer.startsAt
+        && isOptionalMediaUrl(offer.imageUrl);
+    }
+
+    match /offers/{offerId} {
+      allow get: if isContentVisible(resource.data);
+      allow read, delete: if isStoreOwner(resource.data.storeId);
+      allow create: if isOwnerWrite(request.resource.data)
+        && hasOnlyFields(['storeId', 'title', 'details', 'discountText', 'startsAt', 'endsAt',
+          'imageUrl', 'likeCount', 'moderationStatus', 'moderationReason', 'createdAt',
+          'updatedAt'])
+        && isNewContent(offerId, request.resource.data)
+        && isValidOffer(request.resource.data);
+      allow update: if isOwnerWrite(request.resource.data)
+        && changesOnly(['title', 'details', 'discountText', 'startsAt', 'endsAt', 'imageUrl',
+          'updatedAt'])
+        && isValidOffer(request.resource.data);
+    }
+
+    match /listings/{listingId} {
+      allow read: if isSignedIn();
+    }
+
+    // Follows and reactions
+
+    match /follows/{followId} {
+      allow read: if isUser(resource.data.userId);
+    }
+
+    match /reactions/{reactionId} {
+      allow read: if isUser(resource.data.userId);
+    }
+
+    // Requirements
+
+    match /requirements/{requirementId} {
+      allow read: if isUser(resource.data.userId);
+    }
+
+    // Bills
+
+    match /bills/{billId} {
+      allow read: if isUser(resource.data.userId) || isStoreOwner(resource.data.storeId);
+    }
+  }
+}

@@ -1,0 +1,9 @@
+import type { ServerServices } from './serverServices';
+import { userFunctions } from './users';
+
+/** Returns every Cloud Function by its deployed name. */
+export function createFunctions(services: ServerServices): Record<string, unknown> {
+  return {
+    ...userFunctions,
+  };
+}
