@@ -1,0 +1,3 @@
+export { RootLayout as default } from '@/components/navigation/RootLayout';
+
+export const unstable_settings = { anchor: '(app)' };

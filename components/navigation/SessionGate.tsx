@@ -1,0 +1,39 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import type { ReactElement } from 'react';
+
+import { NameScreen } from '@/components/screens/session/NameScreen';
+import { ProfileLoadingScreen } from '@/components/screens/session/ProfileLoadingScreen';
+import { SignInScreen } from '@/components/screens/session/SignInScreen';
+import { useSession } from '@/hooks/session/useAuth';
+import { ProfileProvider, useProfileQuery } from '@/hooks/users/useProfile';
+
+import { AppStack } from './AppStack';
+
+interface ProfileGateProps {
+  userId: string;
+  suggestedName: string;
+}
+
+function ProfileGate({ userId, suggestedName }: ProfileGateProps): ReactElement {
+  const query = useProfileQuery(userId);
+
+  if (query.data === undefined) return <ProfileLoadingScreen query={query} />;
+  if (query.data === null) return <NameScreen suggestedName={suggestedName} />;
+  return (
+    <ProfileProvider value={query.data}>
+      <BottomSheetModalProvider>
+        <AppStack />
+      </BottomSheetModalProvider>
+    </ProfileProvider>
+  );
+}
+
+/**
+ * Shows sign-in and the first-entry steps in place of the app's screens. It never redirects,
+ * so a deep link opens its screen once the steps are done.
+ */
+export function SessionGate(): ReactElement {
+  const session = useSession();
+  if (session.status !== 'signedIn') return <SignInScreen />;
+  return <ProfileGate userId={session.userId} suggestedName={session.suggestedName} />;
+}

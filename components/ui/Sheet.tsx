@@ -1,0 +1,72 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { createContext, type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { Keyboard, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { PAGE_MARGIN } from '@/constants/theme';
+import { useHardwareBack } from '@/hooks/core/useHardwareBack';
+
+import { Text } from './Text';
+import { useThemeColors } from './ThemeScope';
+
+export const IsInSheetContext = createContext(false);
+
+function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
+}
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A bottom sheet that is open for as long as it is mounted: `{isOpen && <Sheet … />}`. */
+export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
+  const colors = useThemeColors();
+  const { top, bottom } = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+
+  useHardwareBack(onClose);
+  useEffect(() => {
+    Keyboard.dismiss();
+    modalRef.current?.present();
+  }, []);
+
+  // The library also reports a dismissal after unmounting, when another sheet may be open.
+  function handleDismiss(): void {
+    if (modalRef.current) onClose();
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      onDismiss={handleDismiss}
+      stackBehavior="push"
+      accessible={false}
+      topInset={top + PAGE_MARGIN}
+      keyboardBlurBehavior="restore"
+      backdropComponent={Backdrop}
+      backgroundStyle={{ backgroundColor: colors.background, borderRadius: 24 }}
+      handleIndicatorStyle={{ backgroundColor: colors.muted }}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          aria-modal
+          className="gap-4 px-4 pt-1"
+          style={{ paddingBottom: bottom + PAGE_MARGIN }}
+        >
+          <Text role="heading" variant="heading">
+            {title}
+          </Text>
+          <IsInSheetContext value>{children}</IsInSheetContext>
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { Switch, View } from 'react-native';
+
+import { Text } from './Text';
+import { useThemeColors } from './ThemeScope';
+
+interface SwitchRowProps {
+  label: string;
+  description?: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  isDisabled?: boolean;
+}
+
+export function SwitchRow({
+  label,
+  description,
+  value,
+  onChange,
+  isDisabled,
+}: SwitchRowProps): ReactElement {
+  const colors = useThemeColors();
+  return (
+    <View className="min-h-button flex-row items-center gap-3 py-2">
+      <View className="flex-1">
+        <Text className="font-geist-medium">{label}</Text>
+        {description !== undefined && (
+          <Text variant="caption" tone="muted">
+            {description}
+          </Text>
+        )}
+      </View>
+      <Switch
+        aria-label={label}
+        value={value}
+        onValueChange={onChange}
+        disabled={isDisabled}
+        trackColor={{ false: colors.muted, true: colors.success }}
+        thumbColor={colors.surface}
+        ios_backgroundColor={colors.muted}
+      />
+    </View>
+  );
+}

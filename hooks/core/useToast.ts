@@ -1,0 +1,1 @@
+export { hideToast, showToast, useToastState } from '@/state/toast';

@@ -1,0 +1,3 @@
+export const activity = {};
+
+export const activityRefusals = {};

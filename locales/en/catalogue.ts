@@ -1,0 +1,3 @@
+export const catalogue = {};
+
+export const catalogueRefusals = {};

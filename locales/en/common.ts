@@ -1,0 +1,92 @@
+export const common = {
+  appName: 'Shopstroll',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  clear: 'Clear',
+  continue: 'Continue',
+  delete: 'Delete',
+  done: 'Done',
+  edit: 'Edit',
+  more: 'More options',
+  remove: 'Remove',
+  save: 'Save',
+  share: 'Share',
+  seeAll: 'See all',
+  all: 'All',
+  retry: 'Try again',
+  loading: 'Loading',
+  openSettings: 'Open settings',
+  profile: 'Profile',
+  optionalField: '{{label}} (optional)',
+  errorTitle: 'That didn’t *load*',
+  offline: 'Offline',
+  offlineSavedAt: 'Showing what was saved at {{time}}',
+  offlineTitle: 'You’re *offline*',
+  offlineMessage: 'This will load as soon as you’re back online.',
+  refreshFailed: 'Couldn’t refresh. Showing what was loaded earlier.',
+  loadMoreFailed: 'Couldn’t load more.',
+  discardTitle: 'Discard your changes?',
+  discardMessage: 'What you entered here hasn’t been saved.',
+  discard: 'Discard',
+  keepEditing: 'Keep editing',
+  meters: '{{value}} m',
+  kilometers: '{{value}} km',
+  minutes: '{{count}} min',
+  hours: '{{count}} h',
+  days_one: '{{count}} day',
+  days_other: '{{count}} days',
+  justNow: 'just now',
+  timeAgo: '{{duration}} ago',
+  unread: '{{label}}, {{count}} unread',
+};
+
+export const tabs = {
+  discover: 'Discover',
+  reels: 'Reels',
+  search: 'Search',
+  requests: 'Requests',
+  bills: 'Bills',
+  myStore: 'My Store',
+};
+
+export const categories = {
+  fashion: 'Fashion',
+  electronics: 'Electronics',
+  food: 'Food',
+  home_essentials: 'Home essentials',
+  professional_services: 'Services',
+  specific_products: 'Specific products',
+};
+
+export const availability = {
+  in_stock: 'In stock',
+  limited: 'Few left',
+  out: 'Out of stock',
+};
+
+export const validation = {
+  fieldError: '{{field}}: {{cause}}',
+  required: 'This is required.',
+  invalid: 'This doesn’t look right.',
+  tooShort: 'Enter at least {{count}} characters.',
+  tooLong: 'Use at most {{count}} characters.',
+  tooLow: 'Enter {{count}} or more.',
+  tooHigh: 'Enter {{count}} or less.',
+  tooFew: 'Add at least {{count}}.',
+  tooMany: 'Add at most {{count}}.',
+};
+
+export const commonRefusals = {
+  unexpected: 'Something went wrong. Please try again.',
+  offline: 'You’re offline. Connect to the internet and try again.',
+  unreachable: 'We can’t reach Shopstroll right now. Check your connection and try again.',
+  timeout: 'This is taking too long. Check your connection and try again.',
+  invalid_input: 'Some of the details aren’t valid. Check them and try again.',
+  signed_out: 'You’ve been signed out. Sign in again to continue.',
+  profile_missing: 'This account is no longer active.',
+  store_required: 'Create your store first.',
+  settings_denied: 'Your settings couldn’t be saved.',
+  rate_limited_one: 'Too many tries. Try again in a minute.',
+  rate_limited_other: 'Too many tries. Try again in {{count}} minutes.',
+};

@@ -1,0 +1,3 @@
+export const discover = {};
+
+export const discoverRefusals = {};

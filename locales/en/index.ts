@@ -1,0 +1,60 @@
+import { account, accountRefusals } from './account';
+import { activity, activityRefusals } from './activity';
+import { bills, billsRefusals } from './bills';
+import { catalogue, catalogueRefusals } from './catalogue';
+import { availability, categories, common, commonRefusals, tabs, validation } from './common';
+import { discover, discoverRefusals } from './discover';
+import { legal, legalRefusals } from './legal';
+import { listings, listingsRefusals } from './listings';
+import { location, locationRefusals } from './location';
+import { media, mediaRefusals } from './media';
+import { moderation, moderationRefusals } from './moderation';
+import { profile, profileRefusals } from './profile';
+import { reels, reelsRefusals } from './reels';
+import { requirements, requirementsRefusals } from './requirements';
+import { search, searchRefusals } from './search';
+import { session } from './session';
+import { stores, storesRefusals } from './stores';
+
+// In a heading, *asterisks* mark the phrase that is set in italics.
+export const en = {
+  availability,
+  categories,
+  common,
+  tabs,
+  validation,
+  session,
+  location,
+  discover,
+  stores,
+  profile,
+  media,
+  catalogue,
+  listings,
+  search,
+  requirements,
+  activity,
+  bills,
+  reels,
+  moderation,
+  account,
+  legal,
+  refusals: {
+    ...commonRefusals,
+    ...locationRefusals,
+    ...discoverRefusals,
+    ...storesRefusals,
+    ...profileRefusals,
+    ...mediaRefusals,
+    ...catalogueRefusals,
+    ...listingsRefusals,
+    ...searchRefusals,
+    ...requirementsRefusals,
+    ...activityRefusals,
+    ...billsRefusals,
+    ...reelsRefusals,
+    ...moderationRefusals,
+    ...accountRefusals,
+    ...legalRefusals,
+  },
+};

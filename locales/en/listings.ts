@@ -1,0 +1,3 @@
+export const listings = {};
+
+export const listingsRefusals = {};

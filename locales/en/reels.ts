@@ -1,0 +1,3 @@
+export const reels = {};
+
+export const reelsRefusals = {};

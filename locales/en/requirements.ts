@@ -1,0 +1,3 @@
+export const requirements = {};
+
+export const requirementsRefusals = {};

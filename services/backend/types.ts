@@ -1,0 +1,11 @@
+import type { Auth } from 'firebase/auth';
+import type { Firestore } from 'firebase/firestore';
+import type { Functions } from 'firebase/functions';
+
+export interface Backend {
+  auth: Auth;
+  firestore: Firestore;
+  functions: Functions;
+  /** Observes each Firestore response, with the number of reads that it is billed for. */
+  onRead?: (readCount: number) => void;
+}

@@ -1,0 +1,3 @@
+import type { DeviceServices } from './services';
+
+export const deviceServices: DeviceServices = {};

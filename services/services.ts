@@ -1,0 +1,13 @@
+import type { Backend } from './backend/types';
+import type { GoogleSignIn } from './googleSignIn/types';
+import type { MediaStore } from './media/types';
+
+/** Parts whose libraries run only on a phone. */
+export interface DeviceServices {}
+
+/** What an entry point supplies to the app. */
+export interface Services extends DeviceServices {
+  backend: Backend;
+  googleSignIn: GoogleSignIn;
+  mediaStore: MediaStore;
+}
