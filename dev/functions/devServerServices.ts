@@ -1,0 +1,5 @@
+import type { ServerServices } from '@/functions/src/serverServices';
+
+export const devServerServices: ServerServices = {
+  languageModel: null,
+};

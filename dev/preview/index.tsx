@@ -1,0 +1,25 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+import { router } from 'expo-router';
+import { browserLocalPersistence, signInWithCredential } from 'firebase/auth';
+
+import { DevApplication } from '../DevApplication';
+import { createEmulatorBackend } from '../emulatorBackend';
+import { DEV_EMULATOR_PORTS } from '../emulators';
+import { createStandInServices } from '../standIns/createStandInServices';
+import { testLoginSignIn } from '../testLoginPicker/testLoginSignIn';
+import { createTestCredential } from '../testLogins';
+import type { PreviewOptions } from './previewWindow';
+
+async function startPreview({ ports, account }: PreviewOptions): Promise<void> {
+  const address = { host: window.location.hostname, ports };
+  const backend = createEmulatorBackend(address, 'preview', browserLocalPersistence);
+  if (account) await signInWithCredential(backend.auth, createTestCredential(account));
+
+  const services = { ...createStandInServices(), backend, googleSignIn: testLoginSignIn };
+  registerRootComponent(() => <DevApplication services={services} />);
+  window.navigateTo = (path) => router.navigate(path);
+}
+
+void startPreview(window.previewOptions ?? { ports: DEV_EMULATOR_PORTS });

@@ -1,0 +1,24 @@
+const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
+
+module.exports = class NativeEnvironment extends ReactNativeEnvironment {
+  timers = new Set();
+
+  async setup() {
+    await super.setup();
+
+    // Expo's set-up replaces these with inert mocks, and setUpNativeTests.ts restores them.
+    this.global.nodeNetworkGlobals = { fetch, Headers, Request, Response };
+
+    // The app's long timers, such as the query cache's garbage collection, would keep jest alive.
+    this.global.setTimeout = (...timerArguments) => {
+      const timer = setTimeout(...timerArguments);
+      this.timers.add(timer);
+      return timer;
+    };
+  }
+
+  async teardown() {
+    this.timers.forEach(clearTimeout);
+    await super.teardown();
+  }
+};

@@ -1,0 +1,61 @@
+import { readFileSync } from 'node:fs';
+
+import { initializeTestEnvironment, type RulesTestEnvironment } from '@firebase/rules-unit-testing';
+import { doc, type Firestore, setLogLevel, writeBatch } from 'firebase/firestore';
+
+import { convertToDocumentData } from '@/domain/documents/conversion';
+
+import { getIsolatedProjectId } from './isolatedProjectId';
+
+type RulesEnvironment = {
+  /** A client signed in as `userId`, whose token carries `claims`. */
+  getUserFirestore: (userId: string, claims?: Record<string, unknown>) => Firestore;
+  getSignedOutFirestore: () => Firestore;
+  /** Writes domain objects, keyed by path, without checking the rules. */
+  seedDocuments: (documentsByPath: Record<string, object>) => Promise<void>;
+};
+
+/** The modular functions unwrap a compat instance at run time, but their types reject one. */
+function toModularFirestore(compatFirestore: unknown): Firestore {
+  return compatFirestore as Firestore;
+}
+
+/** Loads firestore.rules for this test file, and clears the database before each test. */
+export function setUpRulesEnvironment(): RulesEnvironment {
+  let environment: RulesTestEnvironment;
+
+  beforeAll(async () => {
+    // The SDK logs every denied write.
+    setLogLevel('silent');
+    environment = await initializeTestEnvironment({
+      projectId: getIsolatedProjectId(),
+      firestore: { rules: readFileSync('firestore.rules', 'utf8') },
+    });
+  });
+  beforeEach(() => environment.clearFirestore());
+  afterAll(() => environment.cleanup());
+
+  return {
+    getUserFirestore: (userId, claims) =>
+      toModularFirestore(environment.authenticatedContext(userId, claims).firestore()),
+    getSignedOutFirestore: () =>
+      toModularFirestore(environment.unauthenticatedContext().firestore()),
+    seedDocuments: (documentsByPath) =>
+      environment.withSecurityRulesDisabled((context) => {
+        const firestore = toModularFirestore(context.firestore());
+        const batch = writeBatch(firestore);
+        for (const [path, data] of Object.entries(documentsByPath)) {
+          batch.set(doc(firestore, path), convertToDocumentData(data));
+        }
+        return batch.commit();
+      }),
+  };
+}
+
+export async function expectAllowed(operation: Promise<unknown>): Promise<void> {
+  await expect(operation.then(() => 'allowed')).resolves.toBe('allowed');
+}
+
+export async function expectDenied(operation: Promise<unknown>): Promise<void> {
+  await expect(operation).rejects.toMatchObject({ code: 'permission-denied' });
+}
