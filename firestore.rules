@@ -223,5 +223,17 @@ service cloud.firestore {
     match /bills/{billId} {
       allow read: if isUser(resource.data.userId) || isStoreOwner(resource.data.storeId);
     }
+
+    match /spendingSummaries/{summaryId} {
+      allow read: if isUser(resource.data.userId);
+    }
+
+    match /salesSummaries/{summaryId} {
+      allow read: if isStoreOwner(resource.data.storeId);
+    }
+
+    match /insights/{insightId} {
+      allow read: if isUser(resource.data.userId);
+    }
   }
 }
