@@ -6,8 +6,8 @@ import {
   mediaUrlSchema,
   timestampSchema,
 } from '@/domain/documents/fields';
-import { coordinatesSchema } from '@/domain/geo/coordinates';
-import { moderationFields } from '@/domain/moderation/moderationState';
+import { coordinatesSchema, getGeohash } from '@/domain/geo/coordinates';
+import { INITIAL_MODERATION_STATE, moderationFields } from '@/domain/moderation/moderationState';
 
 import { categorySchema } from './category';
 
@@ -46,6 +46,18 @@ export const storeSchema = storeDetailsSchema.extend({
   createdAt: timestampSchema,
 });
 export type Store = z.infer<typeof storeSchema>;
+
+export function buildNewStore(
+  fields: StoreDetails & Pick<Store, 'id' | 'ownerId' | 'createdAt'>,
+): Store {
+  return {
+    ...fields,
+    geohash: getGeohash(fields),
+    followerCount: 0,
+    status: 'active',
+    ...INITIAL_MODERATION_STATE,
+  };
+}
 
 /** A store is visible unless its owner or a moderator has hidden it. */
 export function isStoreVisible(store: Store): boolean {

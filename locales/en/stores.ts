@@ -1,3 +1,48 @@
-export const stores = {};
+export const stores = {
+  create: 'Create store',
+  noStoreTitle: 'Put your store *on the map*',
+  noStoreMessage: 'Create a store to list products, post offers and hear from shoppers nearby.',
+  call: 'Call',
+  callFailed: 'This device can’t make calls. The number is {{phone}}.',
+  directions: 'Directions',
+  directionsTo: 'Directions to {{destination}}',
+  directionsFailed: 'No maps app could be opened on this device.',
+  followerCount_one: '{{value}} follower',
+  followerCount_other: '{{value}} followers',
+  unavailableTitle: 'No longer *available*',
+  unavailableMessage: 'This store has closed its page, or hidden it for now.',
+  discoverOthers: 'Discover other stores',
+  weeklyHours: 'This week’s hours',
+  closed: 'Closed',
+  allDay: 'Open 24 hours',
+  timeRange: '{{start}} – {{end}}',
+  hiddenTitle: 'Your store is hidden',
+  hiddenMessage: 'Only you can see it.',
+  show: 'Show store',
+  moderatedTitle: 'Hidden by our moderators',
+  moderatedMessage: 'Shoppers can’t see your store because it was reported as {{reason}}.',
+  moderationReasons: {
+    spam: 'spam',
+    misleading: 'misleading',
+    offensive: 'offensive',
+    illegal: 'illegal',
+    other: 'against our rules',
+  },
+  home: {
+    viewAsShopper: 'View as shopper',
+    followers: 'Followers',
+    storeProfile: 'Store profile',
+    checklistTitle: 'Get ready *for shoppers*',
+    checklistProgress: '{{doneCount}} of {{stepCount}} done',
+    steps: {
+      product: 'Add your first product',
+      cover: 'Add a cover photo',
+      hours: 'Set your opening hours',
+      phone: 'Add a phone number',
+    },
+  },
+};
 
-export const storesRefusals = {};
+export const storesRefusals = {
+  store_update_denied: 'Your store’s details couldn’t be saved.',
+};

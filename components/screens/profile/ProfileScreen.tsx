@@ -1,0 +1,48 @@
+import { useRouter } from 'expo-router';
+import StoreIcon from 'lucide-react-native/icons/store';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BillCodeCard } from '@/components/profile/BillCodeCard';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { ListRow } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { useProfile } from '@/hooks/users/useProfile';
+
+import { AppearanceRow } from './AppearanceRow';
+import { EditNameButton } from './EditNameButton';
+import { LocationRow } from './LocationRow';
+import { SignOutRow } from './SignOutRow';
+
+export function ProfileScreen(): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { storeId } = useProfile();
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('common.profile')}>
+        <EditNameButton />
+      </ScreenHeader>
+      <ScrollBody>
+        <BillCodeCard />
+        <ListGroup>
+          <LocationRow />
+          <AppearanceRow />
+          {storeId === null && (
+            <ListRow
+              label={t('stores.create')}
+              icon={StoreIcon}
+              onPress={() => router.push('/owner/create')}
+            />
+          )}
+        </ListGroup>
+        <ListGroup>
+          <SignOutRow />
+        </ListGroup>
+      </ScrollBody>
+    </Screen>
+  );
+}
