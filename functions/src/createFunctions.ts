@@ -1,9 +1,11 @@
 import type { ServerServices } from './serverServices';
+import { storeFunctions } from './stores';
 import { userFunctions } from './users';
 
 /** Returns every Cloud Function by its deployed name. */
 export function createFunctions(services: ServerServices): Record<string, unknown> {
   return {
     ...userFunctions,
+    ...storeFunctions,
   };
 }
