@@ -7,6 +7,14 @@ export const coordinatesSchema = z.object({
 });
 export type Coordinates = z.infer<typeof coordinatesSchema>;
 
+export interface Circle {
+  center: Coordinates;
+  radiusKm: number;
+}
+
+const EARTH_RADIUS_KM = 6371;
+export const KM_PER_DEGREE = (EARTH_RADIUS_KM * Math.PI) / 180;
+
 /** Returns the haversine distance. */
 export function getDistanceKm(from: Coordinates, to: Coordinates): number {
   return distanceBetween([from.lat, from.lng], [to.lat, to.lng]);
@@ -14,4 +22,8 @@ export function getDistanceKm(from: Coordinates, to: Coordinates): number {
 
 export function getGeohash({ lat, lng }: Coordinates): string {
   return geohashForLocation([lat, lng]);
+}
+
+export function isInCircle(point: Coordinates, { center, radiusKm }: Circle): boolean {
+  return getDistanceKm(center, point) <= radiusKm;
 }

@@ -1,0 +1,57 @@
+import {
+  and,
+  documentId,
+  limit,
+  or,
+  orderBy,
+  type Query,
+  query,
+  type QueryCompositeFilterConstraint,
+  type QueryFilterConstraint,
+  startAfter,
+  where,
+} from 'firebase/firestore';
+import type * as z from 'zod';
+
+import { fetchSnapshots } from '@/api/core/reads';
+import { parseDocuments } from '@/domain/documents/conversion';
+import type { GeohashRange } from '@/domain/geo/geohashRanges';
+import type { RangeReader } from '@/domain/geo/rangeReader';
+import type { Backend } from '@/services/backend/types';
+
+/** Each range counts as one of the query's disjunctions. */
+function buildRangeFilter(ranges: GeohashRange[]): QueryCompositeFilterConstraint {
+  return or(
+    ...ranges.map(({ start, end }) =>
+      and(where('geohash', '>=', start), where('geohash', '<', end)),
+    ),
+  );
+}
+
+/** Returns a reader of the documents in `source`, an unfiltered collection, that match `filters`. */
+export function createRangeReader<T>(
+  backend: Backend,
+  source: Query,
+  filters: QueryFilterConstraint[],
+  schema: z.ZodType<T>,
+): RangeReader<T> {
+  return async (request) => {
+    const rangeQuery = query(
+      source,
+      and(...filters, buildRangeFilter(request.ranges)),
+      orderBy('geohash'),
+      orderBy(documentId()),
+      ...(request.after ? [startAfter(request.after.geohash, request.after.id)] : []),
+      limit(request.limit),
+    );
+    const snapshots = await fetchSnapshots(backend, rangeQuery);
+    const lastSnapshot = snapshots[request.limit - 1];
+    return {
+      items: parseDocuments(snapshots, schema),
+      readCount: snapshots.length,
+      lastPosition: lastSnapshot
+        ? { geohash: lastSnapshot.get('geohash'), id: lastSnapshot.id }
+        : null,
+    };
+  };
+}
