@@ -9,6 +9,18 @@ import { storeSchema } from '@/domain/stores/store';
 export const LISTING_TYPES = ['store', 'product', 'offer', 'reel'] as const;
 export type ListingType = (typeof LISTING_TYPES)[number];
 
+/** The collection that holds the source documents of each listing type. */
+export const SOURCE_COLLECTIONS: Record<ListingType, string> = {
+  store: 'stores',
+  product: 'products',
+  offer: 'offers',
+  reel: 'reels',
+};
+
+/** Identifies a store, product, offer or reel. Every `Listing` is one. */
+export const listingTargetSchema = z.object({ type: z.enum(LISTING_TYPES), sourceId: idSchema });
+export type ListingTarget = z.infer<typeof listingTargetSchema>;
+
 const baseListingSchema = storeSchema
   .pick({ category: true, lat: true, lng: true, geohash: true, hours: true, timeZone: true })
   .extend({
@@ -60,4 +72,9 @@ export type ReelListing = z.infer<typeof reelListingSchema>;
 
 export function getListingId(type: ListingType, sourceId: string): string {
   return `${type}_${sourceId}`;
+}
+
+/** Returns the path of the target's screen, which is also the path of its deep link. */
+export function getListingHref({ type, sourceId }: ListingTarget): `/${ListingType}/${string}` {
+  return `/${type}/${sourceId}`;
 }
