@@ -1,3 +1,6 @@
 import type { DeviceServices } from './services';
+import { deviceSharing } from './sharing/deviceSharing';
 
-export const deviceServices: DeviceServices = {};
+export const deviceServices: DeviceServices = {
+  sharing: deviceSharing,
+};

@@ -1,3 +1,6 @@
+import { followFunctions } from './follows';
+import { listingFunctions } from './listings';
+import { reactionFunctions } from './reactions';
 import type { ServerServices } from './serverServices';
 import { storeFunctions } from './stores';
 import { userFunctions } from './users';
@@ -7,5 +10,8 @@ export function createFunctions(services: ServerServices): Record<string, unknow
   return {
     ...userFunctions,
     ...storeFunctions,
+    ...listingFunctions,
+    ...followFunctions,
+    ...reactionFunctions,
   };
 }
