@@ -3,14 +3,24 @@ import type { Category } from '@/domain/stores/category';
 
 import { getServiceSynonyms } from './serviceSynonyms';
 import { buildAllPrefixTokens, buildPairTokens, buildTypoTokens } from './tokenFormats';
-import { splitWords, stemWord } from './tokenizeText';
+import { splitWords, stemWord, tokenizeText } from './tokenizeText';
 
-const MAX_STEM_COUNT = 100;
+const MAX_WORD_COUNT = 100;
 const MAX_PAIRED_STEM_COUNT = 12;
 /** Leaves room in the pairs for the first words of the description. */
 const MAX_PAIRED_TITLE_STEM_COUNT = 10;
 const MAX_TYPO_WORD_COUNT = 16;
 const MAX_PREFIXED_WORD_COUNT = 6;
+
+const OFFER_WORDS = ['offer', 'deal', 'discount', 'sale'];
+const CATEGORY_WORDS: Record<Category, string[]> = {
+  fashion: ['fashion'],
+  electronics: ['electronics'],
+  food: ['food'],
+  home_essentials: ['home', 'essentials'],
+  professional_services: ['services'],
+  specific_products: [],
+};
 
 export interface ListingText {
   type: ListingType;
@@ -26,25 +36,39 @@ function takeDistinct(values: string[], maxCount: number): string[] {
   return [...new Set(values)].slice(0, maxCount);
 }
 
+/** Returns the words that find a listing although its own text lacks them. */
+function getImpliedWords({ type, category }: ListingText, words: string[]): string[] {
+  return [
+    ...(type === 'offer' ? OFFER_WORDS : []),
+    ...(type === 'store' ? CATEGORY_WORDS[category] : []),
+    ...(category === 'professional_services' ? words.flatMap(getServiceSynonyms) : []),
+  ];
+}
+
+/** Returns the unstemmed words that find a listing, those of its title first. */
+export function getListingWords(text: ListingText): string[] {
+  const words = takeDistinct(splitWords(`${text.title} ${text.description}`), MAX_WORD_COUNT);
+  return [...words, ...getImpliedWords(text, words)];
+}
+
 /** Returns a listing's `tokens` field. Reels are not searched, so they have none. */
-export function buildListingTokens({ type, category, title, description }: ListingText): string[] {
-  if (type === 'reel') return [];
-  const titleWords = splitWords(title);
-  const descriptionWords = splitWords(description);
-  const words = [...titleWords, ...descriptionWords];
-  const synonyms = category === 'professional_services' ? words.flatMap(getServiceSynonyms) : [];
+export function buildListingTokens(text: ListingText): string[] {
+  if (text.type === 'reel') return [];
+  const words = getListingWords(text);
+  const titleWords = splitWords(text.title);
   const pairedStems = [
     ...takeDistinct(titleWords.map(stemWord), MAX_PAIRED_TITLE_STEM_COUNT),
-    ...descriptionWords.map(stemWord),
+    ...tokenizeText(text.description),
   ];
-  const prefixedWords = type === 'store' ? takeDistinct(titleWords, MAX_PREFIXED_WORD_COUNT) : [];
+  const prefixedWords =
+    text.type === 'store' ? takeDistinct(titleWords, MAX_PREFIXED_WORD_COUNT) : [];
 
   return [
     ...new Set([
-      ...takeDistinct([...words, ...synonyms].map(stemWord), MAX_STEM_COUNT),
+      ...words.map(stemWord),
       ...buildPairTokens(takeDistinct(pairedStems, MAX_PAIRED_STEM_COUNT)),
       ...prefixedWords.flatMap(buildAllPrefixTokens),
-      ...takeDistinct([...words, ...synonyms], MAX_TYPO_WORD_COUNT).flatMap(buildTypoTokens),
+      ...takeDistinct(words, MAX_TYPO_WORD_COUNT).flatMap(buildTypoTokens),
     ]),
   ];
 }

@@ -9,15 +9,16 @@ const MIN_TYPO_WORD_LENGTH = 3;
 /** Typo keys cover only the start of a word, which bounds their count for any word length. */
 const TYPO_WINDOW_LENGTH = 6;
 
-export function isStemToken(token: string): boolean {
-  return !/[|^~]/.test(token);
-}
-
 /** Returns one token for each unordered pair of the distinct `stems`. */
 export function buildPairTokens(stems: string[]): string[] {
   return stems.flatMap((stem, index) =>
     stems.slice(index + 1).map((otherStem) => [stem, otherStem].sort().join('|')),
   );
+}
+
+/** Returns the two stems of a pair token, and any other token by itself. */
+export function getPairStems(token: string): string[] {
+  return token.split('|');
 }
 
 export function buildPrefixToken(word: string): string {
