@@ -12,6 +12,7 @@ import type { Backend } from '@/services/backend/types';
 export const storeKeys = {
   detail: (storeId: string) => ['store', storeId] as const,
   owned: (storeId: string) => ['ownedStore', storeId] as const,
+  hasProducts: (storeId: string) => ['hasProducts', storeId] as const,
 };
 
 export type StoreChanges = Partial<StoreDetails & Pick<Store, 'geohash' | 'status'>>;

@@ -1,4 +1,5 @@
 export const stores = {
+  title: 'Store',
   create: 'Create store',
   noStoreTitle: 'Put your store *on the map*',
   noStoreMessage: 'Create a store to list products, post offers and hear from shoppers nearby.',
@@ -12,7 +13,9 @@ export const stores = {
   unavailableTitle: 'No longer *available*',
   unavailableMessage: 'This store has closed its page, or hidden it for now.',
   discoverOthers: 'Discover other stores',
-  weeklyHours: 'This week’s hours',
+  weeklyHours: '{{status}}. Hours for the week',
+  noHours: 'Hours not listed',
+  noAddress: 'See it on the map',
   closed: 'Closed',
   allDay: 'Open 24 hours',
   timeRange: '{{start}} – {{end}}',
@@ -30,6 +33,7 @@ export const stores = {
   },
   home: {
     viewAsShopper: 'View as shopper',
+    viewStoreAsShopper: '{{name}}. View as shopper',
     followers: 'Followers',
     storeProfile: 'Store profile',
     checklistTitle: 'Get ready *for shoppers*',

@@ -1,0 +1,1 @@
+export { MyStoreScreen as default } from '@/components/screens/myStore/MyStoreScreen';

@@ -1,0 +1,1 @@
+export { StoreProfileScreen as default } from '@/components/screens/storeProfile/StoreProfileScreen';

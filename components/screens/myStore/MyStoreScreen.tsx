@@ -1,0 +1,54 @@
+import { useRouter } from 'expo-router';
+import StoreIcon from 'lucide-react-native/icons/store';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { HiddenStoreNotice } from '@/components/stores/HiddenStoreNotice';
+import { MyStoreGate } from '@/components/stores/MyStoreGate';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { ListRow } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { StatTile } from '@/components/ui/StatTile';
+import { useRefreshActiveQueries } from '@/hooks/core/useRefreshActiveQueries';
+import { useMyStore } from '@/hooks/stores/useMyStore';
+import { formatNumber } from '@/locales/format';
+
+import { MyStoreHeader } from './MyStoreHeader';
+import { SetupChecklist } from './SetupChecklist';
+
+function MyStoreHome(): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const store = useMyStore();
+  const refreshActiveQueries = useRefreshActiveQueries();
+
+  return (
+    <Screen>
+      <MyStoreHeader store={store} />
+      <ScrollBody onRefresh={refreshActiveQueries}>
+        <HiddenStoreNotice store={store} />
+        <View className="flex-row gap-2">
+          <StatTile value={formatNumber(store.followerCount)} label={t('stores.home.followers')} />
+        </View>
+        <SetupChecklist store={store} />
+        <ListGroup>
+          <ListRow
+            label={t('stores.home.storeProfile')}
+            icon={StoreIcon}
+            onPress={() => router.push('/owner/profile')}
+          />
+        </ListGroup>
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+export function MyStoreScreen(): ReactElement {
+  return (
+    <MyStoreGate>
+      <MyStoreHome />
+    </MyStoreGate>
+  );
+}
