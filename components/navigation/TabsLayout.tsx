@@ -1,14 +1,21 @@
 import { Tabs } from 'expo-router/js-tabs';
 import Compass from 'lucide-react-native/icons/compass';
+import StoreIcon from 'lucide-react-native/icons/store';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
+import { useProfile } from '@/hooks/users/useProfile';
 
 import { type Tab, TabBar } from './TabBar';
 
 export function TabsLayout(): ReactElement {
   const { t } = useTranslation();
+  const { storeId } = useProfile();
 
   const tabs: Tab[] = [{ routeName: 'index', label: t('tabs.discover'), icon: Compass }];
+  if (storeId !== null) {
+    tabs.push({ routeName: 'my-store', label: t('tabs.myStore'), icon: StoreIcon });
+  }
 
   return (
     <Tabs
