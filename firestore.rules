@@ -218,6 +218,53 @@ service cloud.firestore {
       allow read: if isUser(resource.data.userId);
     }
 
+    match /inboxEntries/{entryId} {
+      allow read: if isStoreOwner(resource.data.storeId);
+      allow update: if isStoreOwner(resource.data.storeId)
+        && changesOnly(['isDismissed'])
+        && request.resource.data.isDismissed is bool;
+    }
+
+    function acceptsReply(requirement, storeId) {
+      return requirement.status in ['open', 'answered']
+        && request.time < requirement.expiresAt
+        && requirement.moderationStatus == 'visible'
+        && !(storeId in getData('users', requirement.userId).blockedStoreIds);
+    }
+
+    function isValidReply(replyId, reply) {
+      let store = getData('stores', reply.storeId);
+      return exists(/databases/$(database)/documents/inboxEntries/$(replyId))
+        && acceptsReply(getData('requirements', reply.requirementId), reply.storeId)
+        && isStoreVisible(store)
+        && isText(reply.message, 1, 500)
+        && isOptionalPrice(reply.price)
+        && reply.currency == store.currency
+        && isAvailability(reply.availability);
+    }
+
+    // A second reply has the same ID and a new createdAt, so it is an update that is denied.
+    match /replies/{replyId} {
+      allow read: if isStoreOwner(resource.data.storeId);
+      allow read: if isUser(getData('requirements', resource.data.requirementId).userId);
+      allow create: if isOwnerWrite(request.resource.data)
+        && hasOnlyFields(['requirementId', 'storeId', 'message', 'price', 'currency',
+          'availability', 'createdAt', 'updatedAt'])
+        && replyId == request.resource.data.requirementId + '_' + request.resource.data.storeId
+        && request.resource.data.createdAt == request.time
+        && isValidReply(replyId, request.resource.data);
+      allow update: if isOwnerWrite(request.resource.data)
+        && changesOnly(['message', 'price', 'currency', 'availability', 'updatedAt'])
+        && isValidReply(replyId, request.resource.data);
+    }
+
+    match /notifications/{notificationId} {
+      allow read: if isUser(resource.data.userId);
+      allow update: if isActiveUser(resource.data.userId)
+        && changesOnly(['isRead'])
+        && request.resource.data.isRead == true;
+    }
+
     // Bills
 
     match /bills/{billId} {
