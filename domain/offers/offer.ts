@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { idSchema, mediaUrlSchema, timestampSchema } from '@/domain/documents/fields';
-import { moderationFields } from '@/domain/moderation/moderationState';
+import { INITIAL_MODERATION_STATE, moderationFields } from '@/domain/moderation/moderationState';
 
 export const OFFER_TITLE_MAX_LENGTH = 80;
 export const OFFER_DETAILS_MAX_LENGTH = 500;
@@ -27,6 +27,12 @@ export const offerSchema = offerDetailsSchema.extend({
   updatedAt: timestampSchema,
 });
 export type Offer = z.infer<typeof offerSchema>;
+
+export function buildNewOffer(
+  fields: OfferDetails & Pick<Offer, 'id' | 'storeId' | 'createdAt'>,
+): Offer {
+  return { ...fields, likeCount: 0, ...INITIAL_MODERATION_STATE, updatedAt: fields.createdAt };
+}
 
 export type OfferPhase = 'scheduled' | 'active' | 'expired';
 

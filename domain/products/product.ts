@@ -6,10 +6,11 @@ import {
   mediaUrlSchema,
   timestampSchema,
 } from '@/domain/documents/fields';
-import { moderationFields } from '@/domain/moderation/moderationState';
+import { INITIAL_MODERATION_STATE, moderationFields } from '@/domain/moderation/moderationState';
 import { amountSchema } from '@/domain/money/amount';
 
 import { availabilitySchema } from './availability';
+import { buildSearchKeys } from './searchKeys';
 
 export const PRODUCT_TITLE_MAX_LENGTH = 80;
 export const PRODUCT_DESCRIPTION_MAX_LENGTH = 2000;
@@ -35,3 +36,16 @@ export const productSchema = productDetailsSchema.extend({
   updatedAt: timestampSchema,
 });
 export type Product = z.infer<typeof productSchema>;
+
+/** Returns a whole product document, including the index field that `productSchema` omits. */
+export function buildNewProduct(
+  fields: ProductDetails & Pick<Product, 'id' | 'storeId' | 'currency' | 'createdAt'>,
+): Product & { searchKeys: Record<string, true> } {
+  return {
+    ...fields,
+    searchKeys: buildSearchKeys(fields.title),
+    likeCount: 0,
+    ...INITIAL_MODERATION_STATE,
+    updatedAt: fields.createdAt,
+  };
+}
