@@ -16,7 +16,7 @@ import type * as z from 'zod';
 import { fetchSnapshots } from '@/api/core/reads';
 import { parseDocuments } from '@/domain/documents/conversion';
 import type { GeohashRange } from '@/domain/geo/geohashRanges';
-import type { RangeReader } from '@/domain/geo/rangeReader';
+import type { RangePosition, RangeReader } from '@/domain/geo/rangeReader';
 import type { Backend } from '@/services/backend/types';
 
 /** Each range counts as one of the query's disjunctions. */
@@ -28,20 +28,29 @@ function buildRangeFilter(ranges: GeohashRange[]): QueryCompositeFilterConstrain
   );
 }
 
-/** Returns a reader of the documents in `source`, an unfiltered collection, that match `filters`. */
+function getCursorValues({ geohash, timestamp, id }: RangePosition): unknown[] {
+  return timestamp === undefined ? [geohash, id] : [geohash, new Date(timestamp), id];
+}
+
+/**
+ * Returns a reader of the documents in `source`, an unfiltered collection, that match `filters`.
+ * `inequalityField` names a field that `filters` bounds, which Firestore must sort by before the ID.
+ */
 export function createRangeReader<T>(
   backend: Backend,
   source: Query,
   filters: QueryFilterConstraint[],
   schema: z.ZodType<T>,
+  inequalityField?: `${string}At`,
 ): RangeReader<T> {
   return async (request) => {
     const rangeQuery = query(
       source,
       and(...filters, buildRangeFilter(request.ranges)),
       orderBy('geohash'),
+      ...(inequalityField ? [orderBy(inequalityField)] : []),
       orderBy(documentId()),
-      ...(request.after ? [startAfter(request.after.geohash, request.after.id)] : []),
+      ...(request.after ? [startAfter(...getCursorValues(request.after))] : []),
       limit(request.limit),
     );
     const snapshots = await fetchSnapshots(backend, rangeQuery);
@@ -50,7 +59,11 @@ export function createRangeReader<T>(
       items: parseDocuments(snapshots, schema),
       readCount: snapshots.length,
       lastPosition: lastSnapshot
-        ? { geohash: lastSnapshot.get('geohash'), id: lastSnapshot.id }
+        ? {
+            geohash: lastSnapshot.get('geohash'),
+            id: lastSnapshot.id,
+            timestamp: inequalityField && lastSnapshot.get(inequalityField).toMillis(),
+          }
         : null,
     };
   };

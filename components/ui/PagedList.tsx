@@ -22,7 +22,7 @@ type ListQuery = QueryStatus &
 
 interface PagedListProps<Item> extends Pick<
   FlashListProps<Item>,
-  'numColumns' | 'getItemType' | 'ItemSeparatorComponent' | 'contentContainerStyle'
+  'numColumns' | 'getItemType' | 'ItemSeparatorComponent' | 'contentContainerStyle' | 'onScroll'
 > {
   query: ListQuery;
   /** `undefined` until the first page has loaded. */
@@ -34,6 +34,8 @@ interface PagedListProps<Item> extends Pick<
   footer?: ReactNode;
   /** Replaces refetching `query`, for a screen whose header has queries of its own. */
   onRefresh?: () => Promise<unknown>;
+  /** False when `header` reports a failed refresh itself. */
+  showsRefreshFailure?: boolean;
 }
 
 function Separator(): ReactElement {
@@ -70,6 +72,7 @@ export function PagedList<Item extends { id: string }>({
   header,
   footer,
   onRefresh = query.refetch,
+  showsRefreshFailure = true,
   contentContainerStyle,
   ...listProps
 }: PagedListProps<Item>): ReactElement {
@@ -89,7 +92,9 @@ export function PagedList<Item extends { id: string }>({
       ItemSeparatorComponent={Separator}
       ListHeaderComponent={
         <>
-          {hasStaleItems && <RefreshFailedNotice query={query} className="mb-2" />}
+          {showsRefreshFailure && hasStaleItems && (
+            <RefreshFailedNotice query={query} className="mb-2" />
+          )}
           {header}
         </>
       }
