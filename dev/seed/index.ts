@@ -3,6 +3,8 @@ import { createServerContext, type ServerContext } from '@/functions/src/platfor
 import { TEST_LOGINS } from '../testLogins';
 import { seedAuthUser } from './accounts';
 import { seedCsvStores } from './csvStores';
+import { seedEngagement } from './engagement';
+import { seedListings } from './listings';
 import { seedSampleCity } from './sampleCity';
 
 export interface SeedOptions {
@@ -12,7 +14,8 @@ export interface SeedOptions {
 
 /** The sample city, then each feature's sample data, which refers to the city's stores. */
 async function seedSampleData(context: ServerContext): Promise<void> {
-  await seedSampleCity(context);
+  const city = await seedSampleCity(context);
+  await seedEngagement(context, city);
 }
 
 /** Fills empty emulators. Triggers are off meanwhile, so it also writes derived documents. */
@@ -20,4 +23,5 @@ export async function seedDatabase({ storesCsvPath }: SeedOptions): Promise<void
   const context = createServerContext();
   await seedAuthUser(context, TEST_LOGINS.newUser);
   await (storesCsvPath ? seedCsvStores(context, storesCsvPath) : seedSampleData(context));
+  await seedListings(context);
 }
