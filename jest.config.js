@@ -10,6 +10,7 @@ const UNTRANSPILED_PACKAGES = [
   '@gorhom',
   '@react-native',
   '@shopify/flash-list',
+  'country-to-currency',
   'expo',
   'kdbush',
   'lucide-react-native',
