@@ -27,3 +27,7 @@ export function getGeohash({ lat, lng }: Coordinates): string {
 export function isInCircle(point: Coordinates, { center, radiusKm }: Circle): boolean {
   return getDistanceKm(center, point) <= radiusKm;
 }
+
+export function containsCircle(outer: Circle, inner: Circle): boolean {
+  return getDistanceKm(outer.center, inner.center) + inner.radiusKm <= outer.radiusKm;
+}

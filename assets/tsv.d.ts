@@ -1,0 +1,4 @@
+declare module '*.tsv' {
+  const moduleId: number;
+  export default moduleId;
+}

@@ -1,0 +1,11 @@
+import type { Coordinates } from '@/domain/geo/coordinates';
+
+export interface DeviceLocation {
+  /** Shows the system's prompt, unless the user has already answered it for good. */
+  requestPermission(): Promise<void>;
+  /**
+   * Never prompts. Rejects with a `RefusalError` whose reason is `location_denied`,
+   * `location_disabled` or `location_unavailable`.
+   */
+  getPosition(): Promise<Coordinates>;
+}

@@ -1,0 +1,2 @@
+// Metro resolves an asset to a numeric module ID.
+module.exports = 1;
