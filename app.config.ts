@@ -43,6 +43,14 @@ const config: ExpoConfig = {
         dark: { backgroundColor: DARK_BACKGROUND },
       },
     ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: 'Shopstroll uses your location to show the stores near you.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+      },
+    ],
     ['react-native-maps', { androidGoogleMapsApiKey: process.env.ANDROID_MAPS_API_KEY }],
     ...googleSignInPlugins,
   ],

@@ -59,6 +59,7 @@ function createNativeProject(displayName, testPattern, { watchPlugins, ...preset
     transform: { ...preset.transform, ...createBabelTransform(preset) },
     moduleNameMapper: {
       '\\.css$': '<rootDir>/tests/support/mocks/stylesheet.js',
+      '\\.tsv$': '<rootDir>/tests/support/mocks/textAsset.js',
       ...preset.moduleNameMapper,
     },
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],

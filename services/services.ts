@@ -1,10 +1,18 @@
+import type { ComponentType } from 'react';
+
 import type { Backend } from './backend/types';
+import type { DeviceLocation } from './deviceLocation/types';
 import type { GoogleSignIn } from './googleSignIn/types';
+import type { MapViewProps } from './map/types';
 import type { MediaStore } from './media/types';
 import type { Sharing } from './sharing/types';
 
 /** Parts whose libraries run only on a phone. */
 export interface DeviceServices {
+  deviceLocation: DeviceLocation;
+  MapView: ComponentType<MapViewProps>;
+  /** Resolves to the text of the bundled locality list. */
+  readLocalities: () => Promise<string>;
   sharing: Sharing;
 }
 

@@ -1,5 +1,8 @@
+import { deviceLocation } from '@/services/deviceLocation/deviceLocation';
 import type { Services } from '@/services/services';
 
+import { fetchLocalitiesAsset } from './fetchLocalitiesAsset';
+import { StandInMapView } from './map/StandInMapView';
 import { sharingStandIn } from './sharingStandIn';
 
 type StandInServices = Omit<Services, 'backend' | 'googleSignIn'>;
@@ -7,6 +10,9 @@ type StandInServices = Omit<Services, 'backend' | 'googleSignIn'>;
 /** Replaces what runs only on a phone, for the browser preview and the acceptance tests. */
 export function createStandInServices(): StandInServices {
   return {
+    deviceLocation,
+    MapView: StandInMapView,
+    readLocalities: fetchLocalitiesAsset,
     sharing: sharingStandIn,
     mediaStore: { resolveUrl: (url) => url },
   };

@@ -1,5 +1,7 @@
 import '@/locales/i18n';
 
+import { readFile } from 'node:fs/promises';
+
 import { render } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
@@ -68,6 +70,7 @@ export async function renderApp(options: RenderOptions = {}): Promise<RenderedAp
 
   const appServices = {
     ...createStandInServices(),
+    readLocalities: () => readFile('assets/localities.tsv', 'utf8'),
     googleSignIn: createFixedGoogleSignIn(account),
     ...options.services,
   };
