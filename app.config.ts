@@ -51,6 +51,15 @@ const config: ExpoConfig = {
         locationAlwaysPermission: false,
       },
     ],
+    '@react-native-community/datetimepicker',
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Shopstroll uses the photos and videos that you choose to post.',
+        cameraPermission: 'Shopstroll uses the camera for photos, reels and scanning bill codes.',
+        microphonePermission: 'Shopstroll uses the microphone to record sound for your reels.',
+      },
+    ],
     ['react-native-maps', { androidGoogleMapsApiKey: process.env.ANDROID_MAPS_API_KEY }],
     ...googleSignInPlugins,
   ],

@@ -150,13 +150,20 @@ service cloud.firestore {
         && (urls.size() < 5 || isMediaUrl(urls[4]));
     }
 
+    function isValidSearchKeys(searchKeys) {
+      return searchKeys.size() <= 120
+        && searchKeys.keys().join('').size() <= 4000
+        && searchKeys.values().hasOnly([true]);
+    }
+
     function isValidProduct(product) {
       return isText(product.title, 1, 80)
         && isText(product.description, 0, 2000)
         && isOptionalPrice(product.price)
         && isCurrency(product.currency)
         && isValidImageList(product.imageUrls)
-        && isAvailability(product.availability);
+        && isAvailability(product.availability)
+        && isValidSearchKeys(product.get('searchKeys', {}));
     }
 
     match /products/{productId} {
@@ -164,13 +171,13 @@ service cloud.firestore {
       allow read, delete: if isStoreOwner(resource.data.storeId);
       allow create: if isOwnerWrite(request.resource.data)
         && hasOnlyFields(['storeId', 'title', 'description', 'price', 'currency', 'imageUrls',
-          'availability', 'likeCount', 'moderationStatus', 'moderationReason', 'createdAt',
-          'updatedAt'])
+          'availability', 'searchKeys', 'likeCount', 'moderationStatus', 'moderationReason',
+          'createdAt', 'updatedAt'])
         && isNewContent(productId, request.resource.data)
         && isValidProduct(request.resource.data);
       allow update: if isOwnerWrite(request.resource.data)
         && changesOnly(['title', 'description', 'price', 'currency', 'imageUrls', 'availability',
-          'updatedAt'])
+          'searchKeys', 'updatedAt'])
         && isValidProduct(request.resource.data);
     }
 

@@ -2,11 +2,13 @@ import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 
+import { createSignedMediaStore } from '@/api/media/signedMediaStore';
 import { Application } from '@/components/Application';
 import { createBackend } from '@/services/backend/createBackend';
 import { parseConfiguration } from '@/services/configuration';
 import { deviceServices } from '@/services/deviceServices';
 import { createGoogleSignIn } from '@/services/googleSignIn/createGoogleSignIn';
+import { fileTransport } from '@/services/media/fileTransport';
 import type { Services } from '@/services/services';
 
 const configuration = parseConfiguration(Constants.expoConfig?.extra?.settings);
@@ -24,9 +26,7 @@ const services: Services = {
     webClientId: configuration.GOOGLE_WEB_CLIENT_ID,
     iosClientId: configuration.GOOGLE_IOS_CLIENT_ID,
   }),
-  mediaStore: {
-    resolveUrl: (url) => (url.startsWith(`${configuration.MEDIA_BASE_URL}/`) ? url : null),
-  },
+  mediaStore: createSignedMediaStore(backend, fileTransport, configuration.MEDIA_BASE_URL),
 };
 
 function Root(): ReactElement {

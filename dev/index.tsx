@@ -8,6 +8,7 @@ import type { Services } from '@/services/services';
 import { DevApplication } from './DevApplication';
 import { connectToEmulators } from './emulatorBackend';
 import { DEV_EMULATOR_PORTS, EMULATOR_FIREBASE_OPTIONS } from './emulators';
+import { createLocalMediaStore } from './standIns/localMediaStore';
 import { testLoginSignIn } from './testLoginPicker/testLoginSignIn';
 
 /** The computer that runs Metro also runs the emulators and serves the seed's media. */
@@ -20,7 +21,7 @@ const services: Services = {
     ports: DEV_EMULATOR_PORTS,
   }),
   googleSignIn: testLoginSignIn,
-  mediaStore: { resolveUrl: (url) => new URL(url, devServerUrl).href },
+  mediaStore: createLocalMediaStore(devServerUrl),
 };
 
 registerRootComponent(() => <DevApplication services={services} />);

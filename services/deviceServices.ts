@@ -1,6 +1,9 @@
 import { deviceLocation } from './deviceLocation/deviceLocation';
 import { readLocalitiesAsset } from './localities/readLocalitiesAsset';
 import { NativeMapView } from './map/NativeMapView';
+import { DateTimePicker } from './dateTimePicker/DateTimePicker';
+import { files } from './files/files';
+import { photoPicker } from './photoPicker/photoPicker';
 import type { DeviceServices } from './services';
 import { deviceSharing } from './sharing/deviceSharing';
 
@@ -8,5 +11,8 @@ export const deviceServices: DeviceServices = {
   deviceLocation,
   MapView: NativeMapView,
   readLocalities: readLocalitiesAsset,
+  DateTimePicker,
+  files,
+  photoPicker,
   sharing: deviceSharing,
 };

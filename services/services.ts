@@ -2,9 +2,12 @@ import type { ComponentType } from 'react';
 
 import type { Backend } from './backend/types';
 import type { DeviceLocation } from './deviceLocation/types';
+import type { DateTimePickerProps } from './dateTimePicker/types';
+import type { Files } from './files/types';
 import type { GoogleSignIn } from './googleSignIn/types';
 import type { MapViewProps } from './map/types';
 import type { MediaStore } from './media/types';
+import type { PhotoPicker } from './photoPicker/types';
 import type { Sharing } from './sharing/types';
 
 /** Parts whose libraries run only on a phone. */
@@ -13,6 +16,9 @@ export interface DeviceServices {
   MapView: ComponentType<MapViewProps>;
   /** Resolves to the text of the bundled locality list. */
   readLocalities: () => Promise<string>;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  files: Files;
+  photoPicker: PhotoPicker;
   sharing: Sharing;
 }
 

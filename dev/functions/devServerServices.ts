@@ -1,5 +1,6 @@
 import type { ServerServices } from '@/functions/src/serverServices';
 
 export const devServerServices: ServerServices = {
+  objectStorage: null,
   languageModel: null,
 };

@@ -4,12 +4,15 @@ import { registerRootComponent } from 'expo';
 import { router } from 'expo-router';
 import { browserLocalPersistence, signInWithCredential } from 'firebase/auth';
 
+import { photoPicker } from '@/services/photoPicker/photoPicker';
+
 import { DevApplication } from '../DevApplication';
 import { createEmulatorBackend } from '../emulatorBackend';
 import { DEV_EMULATOR_PORTS } from '../emulators';
 import { createStandInServices } from '../standIns/createStandInServices';
 import { testLoginSignIn } from '../testLoginPicker/testLoginSignIn';
 import { createTestCredential } from '../testLogins';
+import { browserFiles } from './browserFiles';
 import type { PreviewOptions } from './previewWindow';
 
 async function startPreview({ ports, account }: PreviewOptions): Promise<void> {
@@ -17,7 +20,13 @@ async function startPreview({ ports, account }: PreviewOptions): Promise<void> {
   const backend = createEmulatorBackend(address, 'preview', browserLocalPersistence);
   if (account) await signInWithCredential(backend.auth, createTestCredential(account));
 
-  const services = { ...createStandInServices(), backend, googleSignIn: testLoginSignIn };
+  const services = {
+    ...createStandInServices(),
+    files: browserFiles,
+    photoPicker,
+    backend,
+    googleSignIn: testLoginSignIn,
+  };
   registerRootComponent(() => <DevApplication services={services} />);
   window.navigateTo = (path) => router.navigate(path);
 }

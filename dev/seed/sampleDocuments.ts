@@ -2,7 +2,7 @@ import type { Coordinates } from '@/domain/geo/coordinates';
 import { INITIAL_MODERATION_STATE } from '@/domain/moderation/moderationState';
 import type { Offer } from '@/domain/offers/offer';
 import type { Availability } from '@/domain/products/availability';
-import type { Product } from '@/domain/products/product';
+import { buildNewProduct, type Product } from '@/domain/products/product';
 import { CATEGORIES, type Category } from '@/domain/stores/category';
 import { buildNewStore, type Store } from '@/domain/stores/store';
 import { DAY_MS, HOUR_MS } from '@/domain/time/durations';
@@ -63,7 +63,7 @@ export function buildSampleProducts(context: SampleContext): Promise<Product[]> 
   const products = sample.products.map(async ([emoji, title, price, description], index) => {
     const tint = CATEGORIES[(storeIndex + index + 5) % CATEGORIES.length] ?? category;
     const createdAt = now - (2 + storeIndex + index * 31) * HOUR_MS;
-    return {
+    return buildNewProduct({
       id: `${sample.id}Product${index + 1}`,
       storeId: sample.id,
       title,
@@ -72,11 +72,8 @@ export function buildSampleProducts(context: SampleContext): Promise<Product[]> 
       currency: 'INR',
       imageUrls: [await createIllustration(emoji, tint)],
       availability: getAvailability(category, index),
-      likeCount: 0,
-      ...INITIAL_MODERATION_STATE,
       createdAt,
-      updatedAt: createdAt,
-    };
+    });
   });
   return Promise.all(products);
 }

@@ -3,6 +3,10 @@ import type { Services } from '@/services/services';
 
 import { fetchLocalitiesAsset } from './fetchLocalitiesAsset';
 import { StandInMapView } from './map/StandInMapView';
+import { DateTimePickerStandIn } from './DateTimePickerStandIn';
+import { filesStandIn } from './filesStandIn';
+import { createMemoryMediaStore } from './memoryMediaStore';
+import { photoPickerStandIn } from './photoPickerStandIn';
 import { sharingStandIn } from './sharingStandIn';
 
 type StandInServices = Omit<Services, 'backend' | 'googleSignIn'>;
@@ -14,6 +18,9 @@ export function createStandInServices(): StandInServices {
     MapView: StandInMapView,
     readLocalities: fetchLocalitiesAsset,
     sharing: sharingStandIn,
-    mediaStore: { resolveUrl: (url) => url },
+    DateTimePicker: DateTimePickerStandIn,
+    files: filesStandIn,
+    photoPicker: photoPickerStandIn,
+    mediaStore: createMemoryMediaStore(),
   };
 }

@@ -1,5 +1,6 @@
 import { followFunctions } from './follows';
 import { listingFunctions } from './listings';
+import { createMediaFunctions } from './media';
 import { reactionFunctions } from './reactions';
 import type { ServerServices } from './serverServices';
 import { storeFunctions } from './stores';
@@ -10,6 +11,7 @@ export function createFunctions(services: ServerServices): Record<string, unknow
   return {
     ...userFunctions,
     ...storeFunctions,
+    ...createMediaFunctions(services.objectStorage),
     ...listingFunctions,
     ...followFunctions,
     ...reactionFunctions,

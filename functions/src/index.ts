@@ -1,3 +1,11 @@
-import { createFunctions } from './createFunctions';
+import { setGlobalOptions } from 'firebase-functions/options';
 
-export = createFunctions({ languageModel: null });
+import { createFunctions } from './createFunctions';
+import { createS3ObjectStorage } from './media/s3ObjectStorage';
+
+setGlobalOptions({ secrets: ['MEDIA_SECRET_ACCESS_KEY'] });
+
+export = createFunctions({
+  languageModel: null,
+  objectStorage: createS3ObjectStorage(process.env),
+});

@@ -17,6 +17,11 @@ const indexUsageSchema = z.object({
     .default([]),
 });
 
+/** The owner's search has only equality filters, which Firestore serves by merging built-in indexes. */
+function isProductSearch({ fields }: IndexDefinition): boolean {
+  return fields.some(({ fieldPath }) => fieldPath.startsWith('searchKeys.'));
+}
+
 /** Lists the composite indexes that production needs for the queries run in `projectId`. */
 export async function fetchUsedIndexes(
   firestorePort: number,
@@ -37,5 +42,5 @@ export async function fetchUsedIndexes(
       queryScope: index.queryScope,
       fields: index.fields.filter((field) => field.fieldPath !== '__name__'),
     }))
-    .filter((index) => index.fields.length > 1);
+    .filter((index) => index.fields.length > 1 && !isProductSearch(index));
 }
