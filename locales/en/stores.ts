@@ -11,7 +11,7 @@ export const stores = {
   followerCount_one: '{{value}} follower',
   followerCount_other: '{{value}} followers',
   unavailableTitle: 'No longer *available*',
-  unavailableMessage: 'This store has closed its page, or hidden it for now.',
+  unavailableMessage: 'This store is hidden or has left Shopstroll.',
   discoverOthers: 'Discover other stores',
   weeklyHours: '{{status}}. Hours for the week',
   noHours: 'Hours not listed',
