@@ -2,6 +2,7 @@ import { followFunctions } from './follows';
 import { listingFunctions } from './listings';
 import { createMediaFunctions } from './media';
 import { reactionFunctions } from './reactions';
+import { requirementFunctions } from './requirements';
 import type { ServerServices } from './serverServices';
 import { storeFunctions } from './stores';
 import { userFunctions } from './users';
@@ -15,5 +16,6 @@ export function createFunctions(services: ServerServices): Record<string, unknow
     ...listingFunctions,
     ...followFunctions,
     ...reactionFunctions,
+    ...requirementFunctions,
   };
 }
