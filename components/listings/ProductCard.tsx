@@ -34,7 +34,7 @@ function SaveOverlay({ listing }: { listing: ProductListing }): ReactElement {
 
 interface ProductCardProps {
   listing: ProductListing;
-  /** Follows the availability, such as "updated today". */
+  /** Follows the availability, such as "2 h ago". */
   availabilityNote?: string;
   /** A last line, such as "Stride Sports · 400 m". */
   detail?: string;

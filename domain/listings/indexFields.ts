@@ -2,6 +2,7 @@ import { getGeohashPrefixes } from '@/domain/geo/geohashPrefixes';
 import { buildListingTokens } from '@/domain/search/listingTokens';
 
 import type { Listing } from './listing';
+import { getPublishedAt } from './publishedAt';
 
 /** A listing as it is stored: with the fields that only queries use. */
 export type IndexedListing = Listing & {
@@ -10,13 +11,6 @@ export type IndexedListing = Listing & {
   /** `null` for a store, which a range filter on this field therefore leaves out. */
   publishedAt: number | null;
 };
-
-/** Returns when a listing becomes news to followers: for a scheduled offer, at its start. */
-export function getPublishedAt(listing: Listing): number {
-  return listing.type === 'offer'
-    ? Math.max(listing.createdAt, listing.startsAt)
-    : listing.createdAt;
-}
 
 /** `description` is the source's whole searchable text, of which `summary` is the beginning. */
 export function addIndexFields(listing: Listing, description: string): IndexedListing {

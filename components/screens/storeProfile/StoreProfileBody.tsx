@@ -1,17 +1,22 @@
-import Navigation from 'lucide-react-native/icons/navigation';
-import Phone from 'lucide-react-native/icons/phone';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
+import { SaveButton } from '@/components/listings/SaveButton';
+import { PagedList } from '@/components/ui/PagedList';
 import { type QueryStatus, RefreshFailedNotice } from '@/components/ui/QueryState';
-import { ScrollBody } from '@/components/ui/ScrollBody';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import type { Store } from '@/domain/stores/store';
-import { callStore, openDirections } from '@/hooks/stores/storeActions';
+import { useRefreshStoreListings } from '@/hooks/listings/useStoreListings';
+import { formatNumber } from '@/locales/format';
 
-import { StoreHeader } from './StoreHeader';
+import { StoreOverview } from './StoreOverview';
 import { StoreTopBar } from './StoreTopBar';
+import { useOfferTab } from './useOfferTab';
+import { useProductTab } from './useProductTab';
+
+/** The scroll offset at which the cover has passed under the top bar. */
+const COVER_SCROLL_OFFSET = 130;
 
 interface StoreProfileBodyProps {
   store: Store;
@@ -20,34 +25,43 @@ interface StoreProfileBodyProps {
 
 export function StoreProfileBody({ store, storeQuery }: StoreProfileBodyProps): ReactElement {
   const { t } = useTranslation();
-  const { phone } = store;
+  const refreshListings = useRefreshStoreListings(store.id);
+  const [isPastCover, setIsPastCover] = useState(false);
+  const [tabIndex, setTabIndex] = useState(0);
+  const tabs = [useProductTab(store.id), useOfferTab(store.id)] as const;
+  const tab = tabs[tabIndex] ?? tabs[0];
+  const tabOptions = tabs.map(({ label, count }, index) => ({
+    value: index,
+    label: count
+      ? t('listings.storeTabs.labelWithCount', { label, value: formatNumber(count) })
+      : label,
+  }));
 
   return (
     <View className="flex-1 bg-background">
-      <ScrollBody onRefresh={storeQuery.refetch} className="pt-0">
-        <StoreHeader store={store}>
-          {phone !== null && (
-            <Button
-              label={t('stores.call')}
-              icon={Phone}
-              variant="secondary"
-              isCompact
-              onPress={() => callStore(phone)}
-              className="flex-auto"
-            />
-          )}
-          <Button
-            label={t('stores.directions')}
-            icon={Navigation}
-            variant="secondary"
-            isCompact
-            onPress={() => openDirections(store)}
-            className="flex-auto"
-          />
-        </StoreHeader>
-        <RefreshFailedNotice query={storeQuery} />
-      </ScrollBody>
-      <StoreTopBar />
+      <PagedList
+        query={tab.query}
+        items={tab.rows}
+        renderItem={(row) => row.content}
+        getItemType={() => tabIndex}
+        empty={tab.empty}
+        skeleton={tab.skeleton}
+        onRefresh={() => Promise.all([storeQuery.refetch(), refreshListings()])}
+        onScroll={({ nativeEvent }) =>
+          setIsPastCover(nativeEvent.contentOffset.y > COVER_SCROLL_OFFSET)
+        }
+        showsRefreshFailure={false}
+        header={
+          <View className="gap-3 pb-3">
+            <StoreOverview store={store} />
+            <RefreshFailedNotice query={storeQuery.error ? storeQuery : tab.query} />
+            <SegmentedControl options={tabOptions} value={tabIndex} onChange={setTabIndex} />
+          </View>
+        }
+      />
+      <StoreTopBar title={isPastCover ? store.name : null}>
+        <SaveButton target={{ type: 'store', sourceId: store.id }} variant="surface" />
+      </StoreTopBar>
     </View>
   );
 }

@@ -7,29 +7,42 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
+import { Text } from '@/components/ui/Text';
 import { useThemeColors } from '@/components/ui/ThemeScope';
 import { useGoBack } from '@/hooks/core/useGoBack';
 
-/** Floats over the cover. `children` are `IconButton`s of the `surface` variant. */
-export function StoreTopBar({ children }: { children?: ReactNode }): ReactElement {
+interface StoreTopBarProps {
+  /** `null` while the bar floats over the cover. With a title, the bar is opaque. */
+  title: string | null;
+  /** `IconButton`s of the `surface` variant. */
+  children: ReactNode;
+}
+
+export function StoreTopBar({ title, children }: StoreTopBarProps): ReactElement {
   const { t } = useTranslation();
   const goBack = useGoBack();
   const { top } = useSafeAreaInsets();
   const { background } = useThemeColors();
 
   return (
-    <View pointerEvents="box-none" className="absolute inset-x-0 top-0">
+    <View pointerEvents="box-none" className="absolute inset-x-0 top-0 pb-2">
+      {title !== null && <View className="absolute inset-0 border-b border-border bg-background" />}
       {/* Keeps the status bar legible over any photo. */}
       <LinearGradient colors={[`${background}E6`, `${background}00`]} style={{ height: top + 8 }} />
       <OfflineBanner />
-      <View pointerEvents="box-none" className="flex-row justify-between px-4">
+      <View pointerEvents="box-none" className="flex-row items-center gap-2 px-4">
         <IconButton
           label={t('common.back')}
           icon={ChevronLeft}
           variant="surface"
           onPress={goBack}
         />
-        <View className="flex-row gap-2">{children}</View>
+        <View pointerEvents="none" className="flex-1">
+          <Text variant="title" numberOfLines={1} className="text-center">
+            {title}
+          </Text>
+        </View>
+        {children}
       </View>
     </View>
   );

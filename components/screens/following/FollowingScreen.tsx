@@ -1,0 +1,50 @@
+import UserCheck from 'lucide-react-native/icons/user-check';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DiscoverButton } from '@/components/listings/DiscoverButton';
+import { FollowButton } from '@/components/listings/FollowButton';
+import { ListingRow, UnavailableRow } from '@/components/listings/ListingRow';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { PagedList } from '@/components/ui/PagedList';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useFollow } from '@/hooks/follows/useFollow';
+import { type FollowedStore, useFollowedStores } from '@/hooks/follows/useFollowedStores';
+import { useProfile } from '@/hooks/users/useProfile';
+
+function FollowingRow({ store: { id, listing } }: { store: FollowedStore }): ReactElement {
+  const { t } = useTranslation();
+  const follow = useFollow(id);
+  if (listing) return <ListingRow listing={listing} action={<FollowButton follow={follow} />} />;
+  return <UnavailableRow detail={t('listings.types.store')} toggle={follow} />;
+}
+
+export function FollowingScreen(): ReactElement {
+  const { t } = useTranslation();
+  const query = useFollowedStores();
+  const { followedStoreIds } = useProfile();
+  // An unfollowed store stays until the next load, for undoing, unless it cannot be followed.
+  const stores = query.data?.filter(({ id, listing }) => listing ?? followedStoreIds.includes(id));
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('listings.followingList.title')} />
+      <PagedList
+        query={query}
+        items={stores}
+        renderItem={(store) => <FollowingRow store={store} />}
+        contentContainerStyle={{ paddingTop: 4 }}
+        empty={
+          <EmptyState
+            icon={UserCheck}
+            title={t('listings.followingList.emptyTitle')}
+            message={t('listings.followingList.emptyMessage')}
+          >
+            <DiscoverButton />
+          </EmptyState>
+        }
+      />
+    </Screen>
+  );
+}
