@@ -14,6 +14,7 @@ import { useProfile } from '@/hooks/users/useProfile';
 import { AppearanceRow } from './AppearanceRow';
 import { EditNameButton } from './EditNameButton';
 import { LocationRow } from './LocationRow';
+import { SavedAndFollowingRows } from './SavedAndFollowingRows';
 import { SignOutRow } from './SignOutRow';
 
 export function ProfileScreen(): ReactElement {
@@ -28,6 +29,7 @@ export function ProfileScreen(): ReactElement {
       </ScreenHeader>
       <ScrollBody>
         <BillCodeCard />
+        <SavedAndFollowingRows />
         <ListGroup>
           <LocationRow />
           <AppearanceRow />
