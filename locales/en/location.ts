@@ -10,8 +10,10 @@ export const location = {
   radius: 'How far to look',
   currentLocation: 'Your location',
   pinnedLocation: 'Pinned location',
-  followsDevice: 'Follows your phone',
-  fixedLocation: 'Chosen by you',
+  locateMe: 'Locate me',
+  devicePositionHint: 'Where your phone is now',
+  lastKnown: 'Showing where you last were.',
+  change: 'Change',
   widenRadius: 'Widen to {{radius}}',
   changeLocation: 'Change location',
   searchLabel: 'Search for a town or area',
@@ -19,7 +21,6 @@ export const location = {
   searchFailed: 'Couldn’t load the list of places.',
   attribution: 'Place names from GeoNames (CC BY 4.0)',
   pinHint: 'Move the map to place the pin',
-  zoomHint: 'Search, or zoom in to place the pin',
   mapLabel: 'Map',
 };
 
