@@ -14,3 +14,20 @@ export function generateBillCode(getRandomIndex: (count: number) => number): str
     BILL_CODE_ALPHABET.charAt(getRandomIndex(BILL_CODE_ALPHABET.length)),
   ).join('');
 }
+
+/** Returns typed or scanned text in upper case, without spaces and punctuation. */
+export function normalizeBillCode(text: string): string {
+  return text
+    .normalize('NFKC')
+    .toUpperCase()
+    .replace(/[^\p{L}\p{N}]/gu, '');
+}
+
+export function isBillCode(text: string): boolean {
+  return billCodeSchema.safeParse(text).success;
+}
+
+/** Returns the first character of normalized `text` that no bill code contains. */
+export function findInvalidCharacter(text: string): string | undefined {
+  return [...text].find((character) => !BILL_CODE_ALPHABET.includes(character));
+}

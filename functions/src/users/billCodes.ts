@@ -19,3 +19,21 @@ export async function reserveBillCode(
     }
   }
 }
+
+export function releaseBillCode(
+  firestore: Firestore,
+  transaction: Transaction,
+  code: string,
+): void {
+  transaction.delete(firestore.collection('billCodes').doc(code));
+}
+
+/** Returns the ID of the user who holds `code`, or `null` when nobody does. */
+export async function readBillCodeOwnerId(
+  firestore: Firestore,
+  transaction: Transaction,
+  code: string,
+): Promise<string | null> {
+  const snapshot = await transaction.get(firestore.collection('billCodes').doc(code));
+  return snapshot.get('userId') ?? null;
+}

@@ -1,0 +1,17 @@
+import { insightFactsSchema } from '@/domain/insights/insightFacts';
+
+/** Describes the main currency's largest category, month and store, in the tags of the prompt. */
+export function respondWithInsight(input: unknown): { text: string } {
+  const [facts] = insightFactsSchema.parse(input).currencies;
+  const [category] = facts?.byCategory ?? [];
+  const [store] = facts?.byStore ?? [];
+  const [month] = [...(facts?.byMonth ?? [])].sort((first, second) => second.total - first.total);
+  if (!facts || !category || !store || !month) throw new Error('input holds no spending totals');
+
+  const sentences = [
+    `{percent ${category.sharePercent}} of your spending went on ${category.category.replaceAll('_', ' ')}.`,
+    `{month ${month.month}} was your highest month, at {amount ${facts.currency} ${month.total}},`,
+    `and {store ${store.store}} is where you spend the most.`,
+  ];
+  return { text: sentences.join(' ') };
+}

@@ -1,0 +1,30 @@
+import { parseDocument } from '@/domain/documents/conversion';
+import { RefusalError } from '@/domain/refusal';
+import { HOUR_MS } from '@/domain/time/durations';
+import { userSchema } from '@/domain/users/user';
+
+import type { UserContext } from '../platform/callable';
+import { checkRateLimit, type RateLimit } from '../platform/rateLimit';
+import { releaseBillCode, reserveBillCode } from '../users/billCodes';
+
+const REPLACEMENT_LIMIT: RateLimit = { name: 'replaceBillCode', maxCount: 5, windowMs: HOUR_MS };
+
+/** Gives the caller a new bill code. The old one stops working at once. */
+export function replaceBillCode(context: UserContext): Promise<{ billCode: string }> {
+  const { firestore, userId } = context;
+  const reference = firestore.collection('users').doc(userId);
+
+  return firestore.runTransaction(async (transaction) => {
+    const addUses = await checkRateLimit(context, transaction, REPLACEMENT_LIMIT);
+    const user = parseDocument(await transaction.get(reference), userSchema);
+    if (!user || user.isDeleting) {
+      throw new RefusalError('profile_missing', 'replaceBillCode requires an active profile');
+    }
+
+    const billCode = await reserveBillCode(firestore, transaction, userId);
+    releaseBillCode(firestore, transaction, user.billCode);
+    transaction.update(reference, { billCode });
+    addUses(1);
+    return { billCode };
+  });
+}
