@@ -49,27 +49,28 @@ async function readBillableShopper(
 }
 
 /**
- * Resolves `code` for the caller's store and runs `operation` in the same transaction. A shopper
- * who has blocked the store is indistinguishable from an unknown code.
+ * Resolves `code` for the caller's store and runs `operation`, or returns `null` for an unknown
+ * code. A shopper who has blocked the store is indistinguishable from an unknown code.
  *
  * Only a failed look-up counts towards the limit, but a successful one writes the limit's
  * document too. Otherwise the correct guess in a concurrent batch would commit ahead of the
  * contending wrong ones, whatever their number.
  */
-export async function runWithBillingParties<Result extends object>(
+export async function runWithBillingParties<Result>(
   context: UserContext,
+  transaction: Transaction,
   code: string,
-  operation: (transaction: Transaction, parties: BillingParties) => Promise<Result>,
-): Promise<Result> {
-  const result = await context.firestore.runTransaction(async (transaction) => {
-    const addFailures = await checkRateLimit(context, transaction, FAILED_LOOKUP_LIMIT);
-    const store = await readBillingStore(context, transaction);
-    const shopper = await readBillableShopper(context, transaction, code, store.id);
-    const operationResult = shopper && (await operation(transaction, { store, shopper }));
-    addFailures(shopper ? 0 : 1);
-    return operationResult;
-  });
-  // Refusing inside the transaction would roll back the count.
-  if (!result) throw new RefusalError('bill_code_unknown', 'code matches no billable shopper');
+  operation: (parties: BillingParties) => Promise<Result>,
+): Promise<Result | null> {
+  const addFailures = await checkRateLimit(context, transaction, FAILED_LOOKUP_LIMIT);
+  const store = await readBillingStore(context, transaction);
+  const shopper = await readBillableShopper(context, transaction, code, store.id);
+  const result = shopper && (await operation({ store, shopper }));
+  addFailures(shopper ? 0 : 1);
   return result;
+}
+
+/** Call it after the transaction, because a refusal inside would roll back the failure's count. */
+export function refuseUnknownCode(): never {
+  throw new RefusalError('bill_code_unknown', 'code matches no shopper whom this store can bill');
 }

@@ -1,3 +1,5 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
 import { type Bill, billSchema } from '@/domain/bills/bill';
 import type { BillRequest } from '@/domain/bills/endpoints';
 import { addBillToEntries } from '@/domain/bills/summaries';
@@ -10,7 +12,7 @@ import {
 import { RefusalError } from '@/domain/refusal';
 
 import { requireStoreId, type UserContext } from '../platform/callable';
-import { runWithBillingParties } from './billingParties';
+import { type BillingParties, refuseUnknownCode, runWithBillingParties } from './billingParties';
 import { buildBill, computeRequestDigest, getBillId } from './buildBill';
 import { notifyShopper } from './notifyShopper';
 import { readSummaries, writeSummary } from './summaryDocuments';
@@ -42,32 +44,41 @@ function parseEarlierBill(snapshot: DocumentSnapshotLike, request: BillRequest):
   return bill;
 }
 
-/** Issues a bill with the store's next number, together with its summaries and notification. */
-export async function createBill(context: UserContext, request: BillRequest): Promise<Bill> {
+/** Writes the bill with the store's next number, together with its summaries and notification. */
+async function writeBill(
+  context: UserContext,
+  transaction: Transaction,
+  parties: BillingParties,
+  request: BillRequest,
+): Promise<Bill> {
   const { firestore, now } = context;
-  const storeId = requireStoreId(context);
+  const storeId = parties.store.id;
+  const counter = await transaction.get(firestore.collection('billCounters').doc(storeId));
+  const number: number = (counter.get('lastNumber') ?? 0) + 1;
+  const bill = buildBill(parties, request, { number, issuedAt: now });
+  const summaries = await readSummaries(firestore, transaction, bill);
+
+  transaction.create(firestore.collection('bills').doc(bill.id), convertToDocumentData(bill));
+  transaction.set(counter.ref, { storeId, lastNumber: number });
+  for (const summary of summaries) {
+    writeSummary(transaction, summary, addBillToEntries(summary.entries, bill));
+  }
+  notifyShopper(context, transaction, 'bill', bill);
+  return bill;
+}
+
+/** A retry needs no look-up, so it succeeds even if the code has since been replaced. */
+export async function createBill(context: UserContext, request: BillRequest): Promise<Bill> {
+  const { firestore } = context;
+  const reference = firestore.collection('bills').doc(getBillId(requireStoreId(context), request));
   checkAmounts(request);
 
-  // A retry must succeed even if the code has since been replaced or the limit reached.
-  const reference = firestore.collection('bills').doc(getBillId(storeId, request));
-  const earlierBill = parseEarlierBill(await reference.get(), request);
-  if (earlierBill) return earlierBill;
-
-  return runWithBillingParties(context, request.code, async (transaction, parties) => {
-    const concurrentBill = parseEarlierBill(await transaction.get(reference), request);
-    if (concurrentBill) return concurrentBill;
-
-    const counter = await transaction.get(firestore.collection('billCounters').doc(storeId));
-    const number: number = (counter.get('lastNumber') ?? 0) + 1;
-    const bill = buildBill(parties, request, { number, issuedAt: now });
-    const summaries = await readSummaries(firestore, transaction, bill);
-
-    transaction.create(reference, convertToDocumentData(bill));
-    transaction.set(counter.ref, { storeId, lastNumber: number });
-    for (const summary of summaries) {
-      writeSummary(transaction, summary, addBillToEntries(summary.entries, bill));
-    }
-    notifyShopper(context, transaction, 'bill', bill);
-    return bill;
-  });
+  const bill = await firestore.runTransaction(
+    async (transaction) =>
+      parseEarlierBill(await transaction.get(reference), request) ??
+      runWithBillingParties(context, transaction, request.code, (parties) =>
+        writeBill(context, transaction, parties, request),
+      ),
+  );
+  return bill ?? refuseUnknownCode();
 }

@@ -1,12 +1,13 @@
 import type { UserContext } from '../platform/callable';
-import { getFirstName, runWithBillingParties } from './billingParties';
+import { getFirstName, refuseUnknownCode, runWithBillingParties } from './billingParties';
 
 /** Returns the first name behind a bill code, so that the owner can confirm the recipient. */
-export function findShopper(
+export async function findShopper(
   context: UserContext,
   { code }: { code: string },
 ): Promise<{ firstName: string }> {
-  return runWithBillingParties(context, code, async (_transaction, { shopper }) => ({
-    firstName: getFirstName(shopper),
-  }));
+  const firstName = await context.firestore.runTransaction((transaction) =>
+    runWithBillingParties(context, transaction, code, async ({ shopper }) => getFirstName(shopper)),
+  );
+  return { firstName: firstName ?? refuseUnknownCode() };
 }
