@@ -8,6 +8,7 @@ import { useSession } from '@/hooks/session/useAuth';
 import { ProfileProvider, useProfileQuery } from '@/hooks/users/useProfile';
 
 import { AppStack } from './AppStack';
+import { LocationGate } from './LocationGate';
 
 interface ProfileGateProps {
   userId: string;
@@ -22,7 +23,9 @@ function ProfileGate({ userId, suggestedName }: ProfileGateProps): ReactElement 
   return (
     <ProfileProvider value={query.data}>
       <BottomSheetModalProvider>
-        <AppStack />
+        <LocationGate>
+          <AppStack />
+        </LocationGate>
       </BottomSheetModalProvider>
     </ProfileProvider>
   );
