@@ -1,0 +1,17 @@
+import { File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+
+import type { PdfPrinter } from './types';
+
+/** iOS ignores the page's own `@page` margins, and Android ignores these. */
+const MARGINS = { top: 36, right: 36, bottom: 36, left: 36 };
+
+export const pdfPrinter: PdfPrinter = {
+  async printToFile(html, fileName) {
+    const { uri } = await printToFileAsync({ html, margins: MARGINS });
+    // The share sheet shows the file's name, and the printed file's is random.
+    const namedFile = new File(Paths.cache, fileName);
+    await new File(uri).move(namedFile, { overwrite: true });
+    return namedFile.uri;
+  },
+};
