@@ -3,6 +3,7 @@ import type { ExpoConfig } from 'expo/config';
 const APP_ID = process.env.APP_ID ?? 'app.shopstroll';
 const LIGHT_BACKGROUND = '#F7F3EC';
 const DARK_BACKGROUND = '#161412';
+const CAMERA_PERMISSION = 'Shopstroll uses the camera for photos, reels and scanning bill codes.';
 
 const googleIosClientId = process.env.GOOGLE_IOS_CLIENT_ID;
 
@@ -56,10 +57,11 @@ const config: ExpoConfig = {
       'expo-image-picker',
       {
         photosPermission: 'Shopstroll uses the photos and videos that you choose to post.',
-        cameraPermission: 'Shopstroll uses the camera for photos, reels and scanning bill codes.',
+        cameraPermission: CAMERA_PERMISSION,
         microphonePermission: 'Shopstroll uses the microphone to record sound for your reels.',
       },
     ],
+    ['expo-camera', { cameraPermission: CAMERA_PERMISSION, recordAudioAndroid: false }],
     ['react-native-maps', { androidGoogleMapsApiKey: process.env.ANDROID_MAPS_API_KEY }],
     ...googleSignInPlugins,
   ],

@@ -1,8 +1,10 @@
+import { cameraCodeScanner } from './codeScanner/cameraCodeScanner';
 import { deviceLocation } from './deviceLocation/deviceLocation';
 import { readLocalitiesAsset } from './localities/readLocalitiesAsset';
 import { NativeMapView } from './map/NativeMapView';
 import { DateTimePicker } from './dateTimePicker/DateTimePicker';
 import { files } from './files/files';
+import { pdfPrinter } from './pdf/pdfPrinter';
 import { photoPicker } from './photoPicker/photoPicker';
 import type { DeviceServices } from './services';
 import { deviceSharing } from './sharing/deviceSharing';
@@ -12,7 +14,9 @@ export const deviceServices: DeviceServices = {
   MapView: NativeMapView,
   readLocalities: readLocalitiesAsset,
   DateTimePicker,
+  codeScanner: cameraCodeScanner,
   files,
+  pdfPrinter,
   photoPicker,
   sharing: deviceSharing,
 };

@@ -1,12 +1,14 @@
 import type { ComponentType } from 'react';
 
 import type { Backend } from './backend/types';
+import type { CodeScanner } from './codeScanner/types';
 import type { DeviceLocation } from './deviceLocation/types';
 import type { DateTimePickerProps } from './dateTimePicker/types';
 import type { Files } from './files/types';
 import type { GoogleSignIn } from './googleSignIn/types';
 import type { MapViewProps } from './map/types';
 import type { MediaStore } from './media/types';
+import type { PdfPrinter } from './pdf/types';
 import type { PhotoPicker } from './photoPicker/types';
 import type { Sharing } from './sharing/types';
 
@@ -17,7 +19,9 @@ export interface DeviceServices {
   /** Resolves to the text of the bundled locality list. */
   readLocalities: () => Promise<string>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  codeScanner: CodeScanner;
   files: Files;
+  pdfPrinter: PdfPrinter;
   photoPicker: PhotoPicker;
   sharing: Sharing;
 }

@@ -2,6 +2,7 @@ import { createServerContext, type ServerContext } from '@/functions/src/platfor
 
 import { TEST_LOGINS } from '../testLogins';
 import { seedAuthUser } from './accounts';
+import { seedBills } from './bills';
 import { seedCsvStores } from './csvStores';
 import { seedEngagement } from './engagement';
 import { seedListings } from './listings';
@@ -15,6 +16,7 @@ export interface SeedOptions {
 /** The sample city, then each feature's sample data, which refers to the city's stores. */
 async function seedSampleData(context: ServerContext): Promise<void> {
   const city = await seedSampleCity(context);
+  await seedBills(context, city);
   await seedEngagement(context, city);
 }
 

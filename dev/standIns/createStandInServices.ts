@@ -1,11 +1,13 @@
 import { deviceLocation } from '@/services/deviceLocation/deviceLocation';
 import type { Services } from '@/services/services';
 
+import { codeScannerStandIn } from './codeScannerStandIn';
 import { fetchLocalitiesAsset } from './fetchLocalitiesAsset';
 import { StandInMapView } from './map/StandInMapView';
 import { DateTimePickerStandIn } from './DateTimePickerStandIn';
 import { filesStandIn } from './filesStandIn';
 import { createMemoryMediaStore } from './memoryMediaStore';
+import { pdfPrinterStandIn } from './pdfPrinterStandIn';
 import { photoPickerStandIn } from './photoPickerStandIn';
 import { sharingStandIn } from './sharingStandIn';
 
@@ -19,7 +21,9 @@ export function createStandInServices(): StandInServices {
     readLocalities: fetchLocalitiesAsset,
     sharing: sharingStandIn,
     DateTimePicker: DateTimePickerStandIn,
+    codeScanner: codeScannerStandIn,
     files: filesStandIn,
+    pdfPrinter: pdfPrinterStandIn,
     photoPicker: photoPickerStandIn,
     mediaStore: createMemoryMediaStore(),
   };

@@ -1,4 +1,6 @@
+import { billFunctions } from './bills';
 import { followFunctions } from './follows';
+import { createInsightFunctions } from './insights';
 import { listingFunctions } from './listings';
 import { createMediaFunctions } from './media';
 import { reactionFunctions } from './reactions';
@@ -12,6 +14,8 @@ export function createFunctions(services: ServerServices): Record<string, unknow
   return {
     ...userFunctions,
     ...storeFunctions,
+    ...billFunctions,
+    ...createInsightFunctions(services),
     ...createMediaFunctions(services.objectStorage),
     ...listingFunctions,
     ...followFunctions,
