@@ -6,7 +6,12 @@ import { fetchDocument } from '@/api/core/reads';
 import { type LiveQueryOptions, watchDocument } from '@/api/core/subscriptions';
 import { commitWrites } from '@/api/core/writes';
 import { createStoreEndpoint } from '@/domain/stores/endpoints';
-import { type Store, type StoreDetails, storeSchema } from '@/domain/stores/store';
+import {
+  type Store,
+  type StoreChanges,
+  type StoreDetails,
+  storeSchema,
+} from '@/domain/stores/store';
 import type { Backend } from '@/services/backend/types';
 
 export const storeKeys = {
@@ -14,8 +19,6 @@ export const storeKeys = {
   owned: (storeId: string) => ['ownedStore', storeId] as const,
   hasProducts: (storeId: string) => ['hasProducts', storeId] as const,
 };
-
-export type StoreChanges = Partial<StoreDetails & Pick<Store, 'geohash' | 'status'>>;
 
 function getStoreReference(backend: Backend, storeId: string): DocumentReference {
   return doc(backend.firestore, 'stores', storeId);

@@ -1,7 +1,9 @@
 import { readFile } from 'node:fs/promises';
+import path from 'node:path';
 
+import { type Locality, parseLocalities } from '@/domain/localities/locality';
 import { parsePhone } from '@/domain/stores/phone';
-import { getTimeZone } from '@/domain/stores/region';
+import { getRegionDefaults } from '@/domain/stores/regionDefaults';
 import { buildNewStore, type Store } from '@/domain/stores/store';
 import type { ServerContext } from '@/functions/src/platform/admin';
 
@@ -10,15 +12,23 @@ import { seedUser } from './accounts';
 import { type CsvStore, parseStoresCsv } from './parseStoresCsv';
 import { writeDocuments } from './writeDocuments';
 
-function buildCsvStore({ rowNumber, phoneText, ...fields }: CsvStore, now: number): Store {
+const LOCALITIES_PATH = path.join(__dirname, '../../assets/localities.tsv');
+
+function buildCsvStore(row: CsvStore, localities: Locality[], now: number): Store {
+  const { rowNumber, phoneText, ...fields } = row;
+  const { countryCode, currency, timeZone } = getRegionDefaults(localities, row);
+  const phone = parsePhone(phoneText, countryCode);
+  if (phone === null && phoneText !== '') {
+    console.warn(`Row ${rowNumber}: left out the invalid phone ${phoneText}`);
+  }
   return buildNewStore({
     ...fields,
     id: `row${rowNumber}`,
     ownerId: `row${rowNumber}Owner`,
     description: '',
-    phone: parsePhone(phoneText),
-    currency: 'USD',
-    timeZone: getTimeZone(fields),
+    phone,
+    currency,
+    timeZone,
     coverUrl: null,
     createdAt: now,
   });
@@ -32,7 +42,10 @@ export async function seedCsvStores(context: ServerContext, csvPath: string): Pr
   const { stores: rows, errors } = parseStoresCsv(await readFile(csvPath, 'utf8'));
   for (const { rowNumber, message } of errors) console.warn(`Skipped row ${rowNumber}: ${message}`);
 
-  const [ownerStore, ...otherStores] = rows.map((row) => buildCsvStore(row, context.now));
+  const localities = parseLocalities(await readFile(LOCALITIES_PATH, 'utf8'));
+  const [ownerStore, ...otherStores] = rows.map((row) =>
+    buildCsvStore(row, localities, context.now),
+  );
   if (!ownerStore) throw new Error(`The stores CSV ${csvPath} has no valid row`);
   ownerStore.ownerId = TEST_LOGINS.owner.id;
 

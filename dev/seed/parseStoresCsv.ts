@@ -43,7 +43,7 @@ export interface StoresCsv {
  * optional. An invalid row is left out and listed in `errors`. Throws for a missing column.
  */
 export function parseStoresCsv(text: string): StoresCsv {
-  const { data, meta } = Papa.parse<Record<string, unknown>>(text, {
+  const { data, meta, errors } = Papa.parse<Record<string, unknown>>(text, {
     header: true,
     delimiter: ',',
     transformHeader: (header) => header.trim().toLowerCase(),
@@ -58,6 +58,13 @@ export function parseStoresCsv(text: string): StoresCsv {
   for (const [index, row] of data.entries()) {
     if (Object.values(row).every((value) => value === '')) continue;
     const rowNumber = index + 2;
+    const syntaxError = errors.find(
+      (error) => error.row === index && error.code !== 'TooFewFields',
+    );
+    if (syntaxError) {
+      result.errors.push({ rowNumber, message: syntaxError.message });
+      continue;
+    }
     const parsed = rowSchema.safeParse(row);
     if (parsed.success) {
       const { opening_hours: hoursText, phone: phoneText, ...fields } = parsed.data;

@@ -47,6 +47,9 @@ export const storeSchema = storeDetailsSchema.extend({
 });
 export type Store = z.infer<typeof storeSchema>;
 
+/** The fields that an owner's update may change. */
+export type StoreChanges = Partial<StoreDetails & Pick<Store, 'geohash' | 'status'>>;
+
 export function buildNewStore(
   fields: StoreDetails & Pick<Store, 'id' | 'ownerId' | 'createdAt'>,
 ): Store {

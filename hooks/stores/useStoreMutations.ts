@@ -1,8 +1,22 @@
 import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
 
-import { type StoreChanges, storeKeys, updateStore } from '@/api/stores/store';
-import type { Store } from '@/domain/stores/store';
+import { createStore, storeKeys, updateStore } from '@/api/stores/store';
+import type { Store, StoreChanges, StoreDetails } from '@/domain/stores/store';
+import { usePatchProfile } from '@/hooks/users/useProfile';
 import { useBackend } from '@/hooks/useServices';
+
+export function useCreateStore(): UseMutationResult<Store, Error, StoreDetails> {
+  const backend = useBackend();
+  const queryClient = useQueryClient();
+  const patchProfile = usePatchProfile();
+  return useMutation({
+    mutationFn: (details) => createStore(backend, details),
+    onSuccess(store) {
+      queryClient.setQueryData(storeKeys.owned(store.id), store);
+      patchProfile({ storeId: store.id });
+    },
+  });
+}
 
 export function useUpdateStore(storeId: string): UseMutationResult<void, Error, StoreChanges> {
   const backend = useBackend();

@@ -1,0 +1,1 @@
+export { CreateStoreScreen as default } from '@/components/screens/storeEditor/CreateStoreScreen';
