@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
-import { StoreCard } from '@/components/stores/StoreCard';
+import { BadgedStoreCard } from '@/components/listings/BadgedStoreCard';
 import { PAGE_MARGIN } from '@/constants/theme';
 import { getWalkMinutes } from '@/domain/geo/walking';
 import type { Store } from '@/domain/stores/store';
@@ -15,7 +15,7 @@ function MapStoreCard({ store }: { store: Store }): ReactElement {
   const { t } = useTranslation();
   const walkMinutes = getWalkMinutes(useDistanceKm(store));
   const detail = walkMinutes === null ? undefined : t('discover.walkTime', { count: walkMinutes });
-  return <StoreCard store={store} detail={detail} />;
+  return <BadgedStoreCard store={store} detail={detail} />;
 }
 
 /** The selected store's card, or a row of cards for stores that share one spot. */

@@ -2,7 +2,9 @@ import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { StoreCard } from '@/components/stores/StoreCard';
+import { BadgedStoreCard } from '@/components/listings/BadgedStoreCard';
+import { FollowedUpdatesStrip } from '@/components/listings/FollowedUpdatesStrip';
+import { NearbyOffersStrip } from '@/components/listings/NearbyOffersStrip';
 import { PagedList } from '@/components/ui/PagedList';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import type { StoreFilters } from '@/domain/stores/storeFilters';
@@ -33,12 +35,16 @@ export function StoreListView({
     <PagedList
       query={{ ...query, hasNextPage: query.hasNextPage && !isReadCapReached }}
       items={stores}
-      renderItem={(store) => <StoreCard store={store} />}
+      renderItem={(store) => <BadgedStoreCard store={store} />}
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
       header={
-        <SectionHeader title={t('discover.closest')} className="mb-2.5 mt-1">
-          <ViewToggle value="list" onChange={onChangeView} />
-        </SectionHeader>
+        <>
+          <NearbyOffersStrip category={filters.category} />
+          {filters.category === null && <FollowedUpdatesStrip />}
+          <SectionHeader title={t('discover.closest')} className="mb-2.5 mt-1">
+            <ViewToggle value="list" onChange={onChangeView} />
+          </SectionHeader>
+        </>
       }
       empty={
         !query.hasNextPage && <NoStoresState filters={filters} onClearFilters={onClearFilters} />
