@@ -1,5 +1,4 @@
 export const productKeys = {
-  store: (storeId: string) => ['ownProducts', storeId] as const,
   lists: (storeId: string) => ['ownProducts', storeId, 'list'] as const,
   list: (storeId: string, searchText: string) =>
     ['ownProducts', storeId, 'list', searchText] as const,

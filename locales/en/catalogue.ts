@@ -1,4 +1,147 @@
-export const catalogue = {};
+import { MEGABYTE } from '@/domain/media/mediaFile';
+import {
+  IMPORT_MAX_BYTE_COUNT,
+  IMPORT_MAX_PRODUCT_COUNT,
+} from '@/domain/products/csv/importLimits';
+import { PRODUCT_TITLE_MAX_LENGTH } from '@/domain/products/product';
+
+const MAX_PRODUCTS = `${IMPORT_MAX_PRODUCT_COUNT.toLocaleString('en')} products`;
+const MAX_SIZE = `${IMPORT_MAX_BYTE_COUNT / MEGABYTE} MB`;
+
+const products = {
+  title: 'Products',
+  search: 'Search your products',
+  add: 'Add product',
+  new: 'New product',
+  edit: 'Edit product',
+  save: 'Save product',
+  saved: 'Product saved',
+  delete: 'Delete product',
+  deleted: 'Product deleted',
+  emptyTitle: 'Fill your *shelves*',
+  emptyMessage: 'Add what you sell, so that people nearby can find it before they visit.',
+  noMatchTitle: 'No *match*',
+  noMatchMessage: 'None of your products has “{{text}}” in its name.',
+  noPrice: 'No price',
+  photos: 'Photos',
+  name: 'Name',
+  namePlaceholder: 'What shoppers would search for',
+  price: 'Price in {{currency}}',
+  availability: 'Availability',
+  description: 'Description',
+  descriptionPlaceholder: 'Sizes, colours, materials…',
+  spreadsheet: 'Import or export',
+  spreadsheetMessage:
+    'Add many products at once, or export your list, edit it in a spreadsheet and import it again.',
+  import: 'Import from CSV',
+  export: 'Export to CSV',
+};
+
+const offers = {
+  title: 'Offers',
+  activeCount: '{{count}} active',
+  add: 'Create offer',
+  new: 'New offer',
+  edit: 'Edit offer',
+  save: 'Save offer',
+  saved: 'Offer saved',
+  scheduled: 'Offer saved under Scheduled',
+  delete: 'Delete offer',
+  deleted: 'Offer deleted',
+  discount: 'Discount',
+  discountPlaceholder: '20% off, or Buy 1 get 1',
+  name: 'Title',
+  namePlaceholder: 'What it applies to',
+  starts: 'Starts',
+  ends: 'Ends',
+  dateLabel: '{{label}} on {{text}}',
+  timeLabel: '{{label}} at {{text}}',
+  duration: 'Runs for {{duration}}, then ends by itself.',
+  photo: 'Photo',
+  details: 'Details',
+  detailsPlaceholder: 'Conditions, and how to claim it',
+  activeList: {
+    tab: 'Active',
+    timing: 'Ends {{time}}',
+    emptyTitle: 'No offer is *running*',
+    emptyMessage: 'An offer puts your store at the top of Discover for people nearby.',
+  },
+  scheduledList: {
+    tab: 'Scheduled',
+    timing: 'Starts {{time}}',
+    emptyTitle: 'Nothing *planned* yet',
+    emptyMessage: 'Give an offer a later start, and it goes live by itself.',
+  },
+  expiredList: {
+    tab: 'Expired',
+    timing: 'Ended {{time}}',
+    emptyTitle: 'No *past* offers',
+    emptyMessage: 'Offers move here when they end. Give one new dates to run it again.',
+  },
+};
+
+const productImport = {
+  title: 'Import products',
+  heading: 'Bring your *whole list*',
+  message:
+    'Save your spreadsheet as a CSV file, with one product in each row. Only the Name column is required.',
+  example: {
+    header: { name: 'Name', price: 'Price', availability: 'Availability' },
+    first: { name: 'Cotton scarf', price: '450', availability: 'In stock' },
+    second: { name: 'Canvas bag', price: '790', availability: 'Few left' },
+  },
+  tips: {
+    sources: 'Exports from Shopify, WooCommerce and Square work as they are.',
+    updates: 'A product with the same name is updated, never added twice.',
+    photos: 'Photos aren’t imported. The ones you’ve added stay.',
+  },
+  limits: `Up to ${MAX_PRODUCTS} or ${MAX_SIZE}. You’ll see a preview first.`,
+  choose: 'Choose CSV file',
+  chooseAnother: 'Choose another file',
+  review: 'Nothing changes until you import.',
+  unchanged_one: '1 product is already up to date.',
+  unchanged_other: '{{count, number}} products are already up to date.',
+  noPriceColumn: 'No prices were found. To import them, name their column “Price”.',
+  groups: {
+    additions: 'Add {{number}}',
+    updates: 'Update {{number}}',
+    skippedRows: 'Skip {{number}}',
+  },
+  emptyGroups: {
+    additions: 'This file has no new products.',
+    updates: 'None of your products will change.',
+    skippedRows: 'No row will be skipped.',
+  },
+  row: 'Row {{rowNumber}}',
+  noName: 'No name',
+  renamed: 'Was “{{title}}”',
+  descriptionChanged: 'New description',
+  descriptionRemoved: 'Description removed',
+  descriptionShortened: 'Description shortened',
+  start_one: 'Import 1 product',
+  start_other: 'Import {{count, number}} products',
+  runningTitle: 'Filling your *shelves*',
+  runningMessage: 'Stay on this screen. If you leave, import the file again to finish.',
+  progress: '{{written}} of {{total}} saved',
+  stoppedTitle: 'The import *stopped*',
+  resume: 'Continue import',
+  doneTitle: 'Import *complete*',
+  summary: '{{added}} added, {{updated}} updated, {{skipped}} skipped.',
+  seeProducts: 'See your products',
+};
+
+export const catalogue = {
+  products,
+  offers,
+  import: productImport,
+  edit: 'Edit {{title}}',
+  hidden: 'A moderator hid this from shoppers: {{reason}}.',
+  deleteTitle: 'Delete “{{title}}”?',
+  deleteMessage: 'It leaves your store along with its photos. This can’t be undone.',
+  goneTitle: 'No longer *here*',
+  goneMessage: 'This has been deleted from your store.',
+  goBack: 'Go back',
+};
 
 export const catalogueRefusals = {
   amount_required: 'Enter an amount.',
@@ -7,4 +150,23 @@ export const catalogueRefusals = {
   amount_ambiguous: 'This could be thousands or decimals. Write it like 2500 or 2.50.',
   amount_too_precise: 'Use at most 2 decimals.',
   amount_too_large: 'That amount is too large.',
+  product_denied: 'That change couldn’t be saved. The product may have been deleted.',
+  offer_denied: 'That change couldn’t be saved. The offer may have been deleted.',
+  offer_ends_before_start: 'Choose a time after the start.',
+  offer_ends_in_past: 'That time has passed. Choose a later one.',
+  csv_too_large: `That file is larger than ${MAX_SIZE}. Split it into smaller files.`,
+  csv_too_many_products: `That file has more than ${MAX_PRODUCTS}. Split it into smaller files.`,
+  csv_empty: 'That file has no products in it.',
+  csv_name_column_missing:
+    'No column of product names was found. Put “Name” at the top of that column.',
+  csv_broken_quotes:
+    'Row {{rowNumber}} has a stray quotation mark. Remove it, or save the file again from your spreadsheet.',
+  csv_name_missing: 'The name is empty.',
+  csv_name_too_long: `The name is longer than ${PRODUCT_TITLE_MAX_LENGTH} characters.`,
+  csv_total_row: 'This is a total, not a product.',
+  csv_unpublished: 'It’s a draft, private or archived in the export.',
+  csv_extra_cells: 'It has more cells than the header. Put text with commas in quotes.',
+  csv_stock_unknown: 'Write In stock, Few left, Out of stock or a quantity.',
+  csv_duplicate_name: 'Another row has the same name.',
+  csv_duplicate_id: 'An earlier row has the same Shopstroll ID. Clear the ID to add this product.',
 };

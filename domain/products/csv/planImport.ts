@@ -15,7 +15,6 @@ export interface ImportPlan {
   updates: ProductUpdate[];
   skippedRows: CsvError[];
   unchangedCount: number;
-  hasPriceColumn: boolean;
 }
 
 function findChanges(
@@ -53,7 +52,6 @@ export function planImport(file: ParsedProductCsv, catalogue: Product[]): Import
     updates: [],
     skippedRows: [...file.errors],
     unchangedCount: 0,
-    hasPriceColumn: file.hasPriceColumn,
   };
 
   for (const row of file.products) {

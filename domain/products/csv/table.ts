@@ -24,28 +24,32 @@ export interface Row {
   hasBrokenQuotes: boolean;
 }
 
-/** Finds the delimiter and the row that yield the most known columns, one of them the title. */
-export function findHeader(text: string): Header | null {
-  const beginning = text.slice(0, HEADER_SEARCH_LENGTH);
-  const countColumns = ({ columns }: Header): number => Object.keys(columns).length;
-  const candidates = DELIMITERS.flatMap((delimiter) =>
-    Papa.parse<string[]>(beginning, { delimiter, newline: '\n', preview: MAX_HEADER_ROW_COUNT })
-      .data.map((cells, index) => ({
-        delimiter,
-        rowNumber: index + 1,
-        cells,
-        columns: findColumns(cells),
-      }))
-      .filter(({ columns }) => columns.title !== undefined),
-  );
-  return candidates.reduce<Header | null>(
-    (best, header) => (!best || countColumns(header) > countColumns(best) ? header : best),
-    null,
-  );
+function countColumns({ columns }: Header): number {
+  return Object.keys(columns).length;
 }
 
+/** Finds the delimiter and the row that yield the most known columns. One must be the title. */
+export function findHeader(text: string): Header | null {
+  const beginning = text.slice(0, HEADER_SEARCH_LENGTH);
+  const candidates = DELIMITERS.flatMap((delimiter) => {
+    const options = { delimiter, newline: '\n' as const, preview: MAX_HEADER_ROW_COUNT };
+    return Papa.parse<string[]>(beginning, options).data.map((cells, index) => ({
+      delimiter,
+      rowNumber: index + 1,
+      cells,
+      columns: findColumns(cells),
+    }));
+  });
+  const maxCount = Math.max(...candidates.map(countColumns));
+  const header = candidates.find(
+    (candidate) => countColumns(candidate) === maxCount && candidate.columns.title !== undefined,
+  );
+  return header ?? null;
+}
+
+/** A code fence, which remains around a table copied from a chat, counts as blank. */
 function isBlank(cell: string): boolean {
-  return cell.trim() === '';
+  return /^\s*(```\s*)?$/.test(cell);
 }
 
 /** Visits the data rows, without blank ones and repeated headers, until `visitRow` returns false. */

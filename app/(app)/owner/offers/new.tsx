@@ -1,0 +1,1 @@
+export { NewOfferScreen as default } from '@/components/screens/catalogue/offers/OfferEditorScreens';
