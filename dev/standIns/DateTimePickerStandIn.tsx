@@ -16,8 +16,8 @@ export function DateTimePickerStandIn({
   onClose,
 }: DateTimePickerProps): ReactElement {
   function handleText(text: string): void {
-    const parts = { date: format(value, PATTERNS.date), time: format(value, PATTERNS.time) };
-    const { date, time } = { ...parts, [mode]: text };
+    const date = mode === 'date' ? text : format(value, PATTERNS.date);
+    const time = mode === 'time' ? text : format(value, PATTERNS.time);
     const parsedDate = parse(`${date} ${time}`, `${PATTERNS.date} ${PATTERNS.time}`, value);
     if (text.length === PATTERNS[mode].length && isValid(parsedDate)) {
       onChange(parsedDate.getTime());

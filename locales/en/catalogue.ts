@@ -135,7 +135,7 @@ export const catalogue = {
   offers,
   import: productImport,
   edit: 'Edit {{title}}',
-  hidden: 'A moderator hid this from shoppers: {{reason}}.',
+  hidden: 'Hidden by our moderators: it was reported as {{reason}}.',
   deleteTitle: 'Delete “{{title}}”?',
   deleteMessage: 'It leaves your store along with its photos. This can’t be undone.',
   goneTitle: 'No longer *here*',
