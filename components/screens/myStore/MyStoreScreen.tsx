@@ -15,6 +15,7 @@ import { useRefreshActiveQueries } from '@/hooks/core/useRefreshActiveQueries';
 import { useMyStore } from '@/hooks/stores/useMyStore';
 import { formatNumber } from '@/locales/format';
 
+import { OffersRow, ProductsRow } from '../catalogue/CatalogueRows';
 import { MyStoreHeader } from './MyStoreHeader';
 import { SetupChecklist } from './SetupChecklist';
 
@@ -34,6 +35,8 @@ function MyStoreHome(): ReactElement {
         </View>
         <SetupChecklist store={store} />
         <ListGroup>
+          <ProductsRow />
+          <OffersRow />
           <ListRow
             label={t('stores.home.storeProfile')}
             icon={StoreIcon}
