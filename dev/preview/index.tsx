@@ -3,6 +3,7 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { router } from 'expo-router';
 import { browserLocalPersistence, signInWithCredential } from 'firebase/auth';
+import { TextInput } from 'react-native';
 
 import { photoPicker } from '@/services/photoPicker/photoPicker';
 
@@ -14,6 +15,9 @@ import { testLoginSignIn } from '../testLoginPicker/testLoginSignIn';
 import { createTestCredential } from '../testLogins';
 import { browserFiles } from './browserFiles';
 import type { PreviewOptions } from './previewWindow';
+
+// Inputs in a bottom sheet call this on blur, and react-native-web has only its former name.
+Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
 
 async function startPreview({ ports, account }: PreviewOptions): Promise<void> {
   const address = { host: window.location.hostname, ports };
