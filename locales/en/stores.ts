@@ -31,6 +31,8 @@ export const stores = {
     illegal: 'illegal',
     other: 'against our rules',
   },
+  priceInOldCurrency:
+    'This is listed at {{price}}. Saving lists it in {{currency}} without converting it, so check the price.',
   editor: {
     fields: {
       name: 'Store name',
