@@ -1,0 +1,103 @@
+import {
+  collection,
+  doc,
+  documentId,
+  limit,
+  orderBy,
+  type Query,
+  query,
+  Timestamp,
+  where,
+} from 'firebase/firestore';
+import * as z from 'zod';
+
+import { fetchPage, type Page, type PageCursor } from '@/api/core/paging';
+import { PERSISTED_QUERY_OPTIONS } from '@/api/core/queryPersistence';
+import { isPermissionDenied } from '@/api/core/requests';
+import { type LiveQueryOptions, watchDocument, watchDocuments } from '@/api/core/subscriptions';
+import { type Bill, billSchema } from '@/domain/bills/bill';
+import { parseDocuments } from '@/domain/documents/conversion';
+import { idSchema } from '@/domain/documents/fields';
+import type { Backend } from '@/services/backend/types';
+
+import { billKeys, type BillScope } from './billKeys';
+
+const BILL_PAGE_SIZE = 30;
+const EXPORT_PAGE_SIZE = 500;
+
+/** Admits a malformed bill too, which still counts towards a full page. */
+const listedBillSchema = z.looseObject(billSchema.pick({ id: true, issuedAt: true }).shape);
+
+function createScopeQuery(backend: Backend, { party, partyId, filter }: BillScope): Query {
+  return query(
+    collection(backend.firestore, 'bills'),
+    where(party, '==', partyId),
+    ...(filter ? [where(filter.field, '==', filter.value)] : []),
+  );
+}
+
+function convertToPage(listedBills: z.infer<typeof listedBillSchema>[]): Page<Bill> {
+  const snapshots = listedBills.map((bill) => ({ id: bill.id, data: () => bill }));
+  const items = parseDocuments(snapshots, billSchema);
+  const lastBill = listedBills[BILL_PAGE_SIZE - 1];
+  if (!lastBill) return { items, nextCursor: null };
+  const { seconds, nanoseconds } = Timestamp.fromMillis(lastBill.issuedAt);
+  return { items, nextCursor: { seconds, nanoseconds, id: lastBill.id } };
+}
+
+/** The first page, live. It is the only page that is persisted, which bounds the cache. */
+export function getNewestBillsQuery(
+  backend: Backend,
+  scope: BillScope,
+): LiveQueryOptions<Page<Bill>> {
+  const firstPageQuery = query(
+    createScopeQuery(backend, scope),
+    orderBy('issuedAt', 'desc'),
+    orderBy(documentId(), 'desc'),
+    limit(BILL_PAGE_SIZE),
+  );
+  const subscribe = watchDocuments(backend, firstPageQuery, listedBillSchema);
+  return {
+    ...(scope.filter === null && PERSISTED_QUERY_OPTIONS),
+    queryKey: billKeys.newest(scope),
+    subscribe: (onData, onError) => subscribe((bills) => onData(convertToPage(bills)), onError),
+  };
+}
+
+export function fetchBillPage(
+  backend: Backend,
+  scope: BillScope,
+  cursor: PageCursor | null,
+  pageSize = BILL_PAGE_SIZE,
+): Promise<Page<Bill>> {
+  const request = { schema: billSchema, orderField: 'issuedAt', cursor, pageSize } as const;
+  return fetchPage(backend, createScopeQuery(backend, scope), request);
+}
+
+export async function fetchAllBills(backend: Backend, scope: BillScope): Promise<Bill[]> {
+  const bills: Bill[] = [];
+  let cursor: PageCursor | null = null;
+  do {
+    const page = await fetchBillPage(backend, scope, cursor, EXPORT_PAGE_SIZE);
+    bills.push(...page.items);
+    cursor = page.nextCursor;
+  } while (cursor);
+  return bills;
+}
+
+/** The data is `null` for a bill that is missing, rejected by this user, or someone else's. */
+export function getBillQuery(backend: Backend, billId: string): LiveQueryOptions<Bill | null> {
+  return {
+    queryKey: billKeys.detail(billId),
+    subscribe(onData, onError) {
+      if (!idSchema.safeParse(billId).success) {
+        onData(null);
+        return () => undefined;
+      }
+      const subscribe = watchDocument(backend, doc(backend.firestore, 'bills', billId), billSchema);
+      return subscribe(onData, (error) =>
+        isPermissionDenied(error) ? onData(null) : onError(error),
+      );
+    },
+  };
+}

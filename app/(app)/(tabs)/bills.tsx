@@ -1,0 +1,1 @@
+export { BillsScreen as default } from '@/components/screens/bills/history/BillsScreen';

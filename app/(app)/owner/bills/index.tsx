@@ -1,0 +1,1 @@
+export { IssuedBillsScreen as default } from '@/components/screens/bills/issued/IssuedBillsScreen';

@@ -1,0 +1,1 @@
+export { CreateBillScreen as default } from '@/components/screens/bills/create/CreateBillScreen';

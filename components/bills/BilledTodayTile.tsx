@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { StatTile } from '@/components/ui/StatTile';
+import { getDayKey } from '@/domain/bills/calendarKeys';
+import { useDayEntries } from '@/hooks/bills/useSummaries';
+import { useNow } from '@/hooks/core/useNow';
+import { useMyStore } from '@/hooks/stores/useMyStore';
+import { formatEntryTotals } from '@/locales/formatBills';
+
+export function BilledTodayTile(): ReactElement {
+  const { t } = useTranslation();
+  const { id, currency, timeZone } = useMyStore();
+  const entries = useDayEntries(id, getDayKey(new Date(useNow()), timeZone));
+  return (
+    <StatTile
+      label={t('bills.issued.billedToday')}
+      value={entries ? formatEntryTotals(entries, currency) : '–'}
+    />
+  );
+}
