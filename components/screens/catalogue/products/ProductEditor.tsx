@@ -1,3 +1,4 @@
+import Info from 'lucide-react-native/icons/info';
 import { type ReactElement, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +7,7 @@ import { PhotosField } from '@/components/media/PhotosField';
 import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { Field } from '@/components/ui/Field';
 import { FormBody } from '@/components/ui/FormBody';
+import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { TextField } from '@/components/ui/TextField';
@@ -15,7 +17,7 @@ import { useCloseEditor } from '@/hooks/catalogue/useCloseEditor';
 import { useZodForm } from '@/hooks/core/useZodForm';
 import { useDeleteProduct, useSaveProduct } from '@/hooks/products/useOwnProducts';
 import { useMyStore } from '@/hooks/stores/useMyStore';
-import { getDeviceLocale } from '@/locales/format';
+import { formatMoney, getDeviceLocale } from '@/locales/format';
 
 import { DeleteAction } from '../DeleteAction';
 import { HiddenNotice } from '../HiddenNotice';
@@ -79,6 +81,15 @@ export function ProductEditor({ product }: { product: Product | null }): ReactEl
           isOptional
           inputMode="decimal"
         />
+        {product && product.price !== null && product.currency !== currency && (
+          <Notice
+            icon={Info}
+            message={t('stores.priceInOldCurrency', {
+              price: formatMoney(product.price, product.currency),
+              currency,
+            })}
+          />
+        )}
         <Field label={t('catalogue.products.availability')}>
           <AvailabilityControl value={availability.value} onChange={availability.onChange} />
         </Field>
