@@ -1,5 +1,6 @@
 import { Tabs } from 'expo-router/js-tabs';
 import Compass from 'lucide-react-native/icons/compass';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import StoreIcon from 'lucide-react-native/icons/store';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +13,10 @@ export function TabsLayout(): ReactElement {
   const { t } = useTranslation();
   const { storeId } = useProfile();
 
-  const tabs: Tab[] = [{ routeName: 'index', label: t('tabs.discover'), icon: Compass }];
+  const tabs: Tab[] = [
+    { routeName: 'index', label: t('tabs.discover'), icon: Compass },
+    { routeName: 'bills', label: t('tabs.bills'), icon: ReceiptText },
+  ];
   if (storeId !== null) {
     tabs.push({ routeName: 'my-store', label: t('tabs.myStore'), icon: StoreIcon });
   }

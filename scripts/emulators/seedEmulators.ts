@@ -2,7 +2,7 @@ import { seedDatabase, type SeedOptions } from '@/dev/seed';
 
 import type { Emulators } from './startEmulators';
 
-async function sendHubCommand({ hubUrl }: Emulators, command: string): Promise<void> {
+export async function sendHubCommand({ hubUrl }: Emulators, command: string): Promise<void> {
   const response = await fetch(`${hubUrl}/functions/${command}`, { method: 'PUT' });
   if (!response.ok) throw new Error(`Hub command ${command} returned status ${response.status}`);
 }

@@ -4,6 +4,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { BilledTodayTile } from '@/components/bills/BilledTodayTile';
+import { CreateBillButton } from '@/components/bills/CreateBillButton';
+import { IssuedBillsRow } from '@/components/bills/IssuedBillsRow';
 import { HiddenStoreNotice } from '@/components/stores/HiddenStoreNotice';
 import { MyStoreGate } from '@/components/stores/MyStoreGate';
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -32,11 +35,14 @@ function MyStoreHome(): ReactElement {
         <HiddenStoreNotice store={store} />
         <View className="flex-row gap-2">
           <StatTile value={formatNumber(store.followerCount)} label={t('stores.home.followers')} />
+          <BilledTodayTile />
         </View>
+        <CreateBillButton />
         <SetupChecklist store={store} />
         <ListGroup>
           <ProductsRow />
           <OffersRow />
+          <IssuedBillsRow />
           <ListRow
             label={t('stores.home.storeProfile')}
             icon={StoreIcon}

@@ -3,6 +3,7 @@ import StoreIcon from 'lucide-react-native/icons/store';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ReplaceBillCodeRow } from '@/components/bills/ReplaceBillCodeRow';
 import { BillCodeCard } from '@/components/profile/BillCodeCard';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
@@ -33,6 +34,7 @@ export function ProfileScreen(): ReactElement {
         <ListGroup>
           <LocationRow />
           <AppearanceRow />
+          <ReplaceBillCodeRow />
           {storeId === null && (
             <ListRow
               label={t('stores.create')}
