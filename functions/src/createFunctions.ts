@@ -5,6 +5,7 @@ import { listingFunctions } from './listings';
 import { createMediaFunctions } from './media';
 import { reactionFunctions } from './reactions';
 import { requirementFunctions } from './requirements';
+import { createSearchFunctions } from './search';
 import type { ServerServices } from './serverServices';
 import { storeFunctions } from './stores';
 import { userFunctions } from './users';
@@ -18,6 +19,7 @@ export function createFunctions(services: ServerServices): Record<string, unknow
     ...createInsightFunctions(services),
     ...createMediaFunctions(services.objectStorage),
     ...listingFunctions,
+    ...createSearchFunctions(services),
     ...followFunctions,
     ...reactionFunctions,
     ...requirementFunctions,

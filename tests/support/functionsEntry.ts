@@ -1,4 +1,6 @@
 import { devServerServices } from '@/dev/functions/devServerServices';
 import { createFunctions } from '@/functions/src/createFunctions';
 
-export = createFunctions({ ...devServerServices });
+import { testLanguageModel } from './testLanguageModel';
+
+export = createFunctions({ ...devServerServices, languageModel: testLanguageModel });
