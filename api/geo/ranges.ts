@@ -9,6 +9,7 @@ import {
   type QueryCompositeFilterConstraint,
   type QueryFilterConstraint,
   startAfter,
+  type Timestamp,
   where,
 } from 'firebase/firestore';
 import type * as z from 'zod';
@@ -20,7 +21,7 @@ import type { RangePosition, RangeReader } from '@/domain/geo/rangeReader';
 import type { Backend } from '@/services/backend/types';
 
 /** Each range counts as one of the query's disjunctions. */
-function buildRangeFilter(ranges: GeohashRange[]): QueryCompositeFilterConstraint {
+export function buildRangeFilter(ranges: GeohashRange[]): QueryCompositeFilterConstraint {
   return or(
     ...ranges.map(({ start, end }) =>
       and(where('geohash', '>=', start), where('geohash', '<', end)),
@@ -28,8 +29,13 @@ function buildRangeFilter(ranges: GeohashRange[]): QueryCompositeFilterConstrain
   );
 }
 
-function getCursorValues({ geohash, timestamp, id }: RangePosition): unknown[] {
-  return timestamp === undefined ? [geohash, id] : [geohash, new Date(timestamp), id];
+function getSortValue(fieldValue: number | Timestamp): number {
+  return typeof fieldValue === 'number' ? fieldValue : fieldValue.toMillis();
+}
+
+function getCursorValues({ geohash, sortValue, id }: RangePosition, field?: string): unknown[] {
+  if (sortValue === undefined) return [geohash, id];
+  return [geohash, field?.endsWith('At') ? new Date(sortValue) : sortValue, id];
 }
 
 /**
@@ -41,7 +47,7 @@ export function createRangeReader<T>(
   source: Query,
   filters: QueryFilterConstraint[],
   schema: z.ZodType<T>,
-  inequalityField?: `${string}At`,
+  inequalityField?: string,
 ): RangeReader<T> {
   return async (request) => {
     const rangeQuery = query(
@@ -50,7 +56,7 @@ export function createRangeReader<T>(
       orderBy('geohash'),
       ...(inequalityField ? [orderBy(inequalityField)] : []),
       orderBy(documentId()),
-      ...(request.after ? [startAfter(...getCursorValues(request.after))] : []),
+      ...(request.after ? [startAfter(...getCursorValues(request.after, inequalityField))] : []),
       limit(request.limit),
     );
     const snapshots = await fetchSnapshots(backend, rangeQuery);
@@ -62,7 +68,9 @@ export function createRangeReader<T>(
         ? {
             geohash: lastSnapshot.get('geohash'),
             id: lastSnapshot.id,
-            timestamp: inequalityField && lastSnapshot.get(inequalityField).toMillis(),
+            sortValue: inequalityField
+              ? getSortValue(lastSnapshot.get(inequalityField))
+              : undefined,
           }
         : null,
     };

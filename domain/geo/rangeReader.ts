@@ -4,8 +4,8 @@ import type { GeohashRange } from './geohashRanges';
 /** A position in the order of a range read: by geohash, then by ID. */
 export interface RangePosition {
   geohash: string;
-  /** Sorts between the two, in a read that has an inequality filter on a timestamp. */
-  timestamp?: number;
+  /** Sorts between the two, in a read that has an inequality filter on a number or a timestamp. */
+  sortValue?: number;
   id: string;
 }
 
