@@ -2,6 +2,7 @@ import '@/locales/i18n';
 
 import { readFile } from 'node:fs/promises';
 
+import { onlineManager } from '@tanstack/react-query';
 import { render } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
@@ -15,6 +16,7 @@ import { ServicesProvider } from '@/hooks/useServices';
 import { createBackend } from '@/services/backend/createBackend';
 import type { GoogleSignIn } from '@/services/googleSignIn/types';
 import type { Services } from '@/services/services';
+import { hideToast } from '@/state/toast';
 
 import { registerCleanup } from './cleanups';
 import { closeBackend, getEmulatorAddress } from './testBackend';
@@ -49,6 +51,9 @@ export function createFixedGoogleSignIn(account: GoogleAccount): GoogleSignIn {
 async function closeApp(): Promise<void> {
   await closeRunningApp?.();
   closeRunningApp = undefined;
+  // Module state outlives an unmount, but not a real restart.
+  onlineManager.setOnline(true);
+  hideToast();
 }
 
 /**

@@ -1,8 +1,7 @@
-import type { Coordinates } from '@/domain/geo/coordinates';
+import { type Coordinates, KM_PER_DEGREE } from '@/domain/geo/coordinates';
 
 import { getAdminFirestore } from './adminSdk';
 
-const KM_PER_DEGREE_OF_LATITUDE = 111.195;
 const GRID_ORIGIN = { lat: -10.3, lng: -175.3 };
 const GRID_STEP_DEGREES = 2;
 const GRID_COLUMN_COUNT = 175;
@@ -31,5 +30,5 @@ export async function createTestLocation(): Promise<Coordinates> {
 }
 
 export function moveNorth({ lat, lng }: Coordinates, distanceKm: number): Coordinates {
-  return { lat: lat + distanceKm / KM_PER_DEGREE_OF_LATITUDE, lng };
+  return { lat: lat + distanceKm / KM_PER_DEGREE, lng };
 }

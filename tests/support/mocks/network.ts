@@ -23,8 +23,13 @@ export function setNetworkType(type: NetworkType): void {
   listeners.forEach((listener) => listener(networkState));
 }
 
-export const networkMock = {
+const mockNetworkFunctions = {
   getNetworkStateAsync: async () => networkState,
   addNetworkStateListener: (listener: NetworkListener) => ({ remove: subscribe(listener) }),
   useNetworkState: () => useSyncExternalStore(subscribe, () => networkState),
 };
+
+jest.mock('expo-network', () => ({
+  ...jest.requireActual('expo-network'),
+  ...mockNetworkFunctions,
+}));
