@@ -5,6 +5,7 @@ import type { Interval } from './intervals';
 
 const MAX_BIT_COUNT = GEOHASH_PRECISION * BITS_PER_CHAR;
 const GEOHASH_COUNT = 2 ** MAX_BIT_COUNT;
+const MAX_SPLIT_LATITUDE = 86;
 const AFTER_LAST_GEOHASH = '~';
 
 /** The rectangle of all geohashes that share `bitCount` leading bits, and their interval. */
@@ -38,8 +39,9 @@ export function encodeGeohash(value: number): string {
     .join('');
 }
 
-export function canSplitCell(cell: GeohashCell): boolean {
-  return cell.bitCount < MAX_BIT_COUNT;
+/** Near a pole, cells are slivers, and following a circle closely would take millions of them. */
+export function canSplitCell({ bitCount, south, north }: GeohashCell): boolean {
+  return bitCount < MAX_BIT_COUNT && Math.abs(south + north) / 2 < MAX_SPLIT_LATITUDE;
 }
 
 /** Returns the two halves of `cell` in geohash order. Bits alternate, longitude first. */

@@ -68,9 +68,8 @@ export function parseWeeklyHours(text: string): WeeklyHours | null {
     .trim()
     .split(';')
     .filter((group) => group !== '');
-  if (ruleGroups.length === 0) return null;
 
-  const week: WeeklyHours = WEEKDAYS.map(() => []);
+  const week: (OpeningPeriod[] | undefined)[] = WEEKDAYS.map(() => undefined);
   for (const group of ruleGroups) {
     const rules = group.replace(ADDITIONAL_RULE_PATTERN, '$1;').split(';').map(parseRule);
     for (const [ruleIndex, rule] of rules.entries()) {
@@ -81,7 +80,9 @@ export function parseWeeklyHours(text: string): WeeklyHours | null {
       }
     }
   }
-  return week;
+  // "Su off" alone says nothing about the other days.
+  const isIncomplete = week.includes(undefined) && !week.some((periods) => periods?.length);
+  return isIncomplete ? null : week.map((periods) => periods ?? []);
 }
 
 function formatMinute(minute: number): string {

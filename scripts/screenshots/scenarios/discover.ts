@@ -1,0 +1,108 @@
+import { convertToDocumentData } from '@/domain/documents/conversion';
+import type { Coordinates } from '@/domain/geo/coordinates';
+import { offsetCoordinates } from '@/domain/geo/viewport';
+import { CATEGORIES } from '@/domain/stores/category';
+import { buildStore } from '@/tests/support/builders/store';
+
+import type { Preview, Scenarios } from '../scenario';
+
+const EMPTY_TOWN = { homeLat: 15.335, homeLng: 76.46, homeLabel: 'Hampi' };
+const DENSE_CENTER = { lat: 26.9239, lng: 75.8267 };
+const DENSE_STORE_COUNT = 450;
+const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
+
+/** Writes stores that are always closed, evenly spread around `center`. */
+async function writeClosedStores({ firestore }: Preview, center: Coordinates): Promise<void> {
+  const batch = firestore.batch();
+  for (let index = 1; index <= DENSE_STORE_COUNT; index += 1) {
+    const [distanceKm, angle] = [Math.sqrt(index) / 20, index * GOLDEN_ANGLE];
+    const point = offsetCoordinates(
+      center,
+      distanceKm * Math.cos(angle),
+      distanceKm * Math.sin(angle),
+    );
+    const category = CATEGORIES[index % CATEGORIES.length];
+    const store = buildStore({ ...point, name: `Stall ${index}`, category, hours: 'Mo-Su off' });
+    batch.set(firestore.doc(`stores/stall${index}`), convertToDocumentData(store));
+  }
+  await batch.commit();
+}
+
+const scenarios: Scenarios = {
+  async list({ page, openApp, setOnline, waitForText, captureScreen }) {
+    await openApp('/', 'shopper');
+    await waitForText(/^(Open|Closed)$/);
+    await captureScreen('list');
+
+    await page.getByRole('radio', { name: 'Map' }).click();
+    await waitForText('min walk');
+    await page.getByText('Finding stores').waitFor({ state: 'hidden' });
+    await captureScreen('map');
+
+    await page.getByRole('button', { name: 'Zoom out' }).click();
+    await page.getByRole('button', { name: 'Zoom out' }).click();
+    await page.waitForTimeout(2000);
+    await captureScreen('map-radius');
+
+    await page.mouse.move(370, 460);
+    await page.mouse.down();
+    await page.mouse.move(10, 200, { steps: 5 });
+    await page.mouse.up();
+    await waitForText('Search here');
+    await captureScreen('map-outside-radius');
+
+    await page.getByRole('radio', { name: 'List' }).click();
+    await setOnline(false);
+    await page.getByRole('button', { name: 'Fashion', exact: true }).click();
+    await waitForText('Showing what was saved');
+    await captureScreen('offline');
+  },
+
+  async empty({
+    page,
+    openApp,
+    createUser,
+    failBackend,
+    stallBackend,
+    restoreBackend,
+    ...preview
+  }) {
+    const { waitForText, captureScreen } = preview;
+    await openApp('/', await createUser(EMPTY_TOWN));
+    await waitForText('No stores within 5 km');
+    await captureScreen('empty');
+
+    await stallBackend();
+    await page.getByRole('button', { name: 'Fashion', exact: true }).click();
+    await captureScreen('loading');
+
+    await restoreBackend();
+    await waitForText('No matches within');
+    await captureScreen('no-matches');
+
+    await failBackend();
+    await page.getByRole('button', { name: 'Open now' }).click();
+    await waitForText('Try again');
+    await captureScreen('error');
+  },
+
+  async denseCity(preview) {
+    const { page, openApp, createUser, waitForText, captureScreen } = preview;
+    await writeClosedStores(preview, DENSE_CENTER);
+    const home = { homeLat: DENSE_CENTER.lat, homeLng: DENSE_CENTER.lng, homeLabel: 'Jaipur' };
+    await openApp('/', await createUser(home));
+    await waitForText('Stall 1');
+
+    await page.getByRole('radio', { name: 'Map' }).click();
+    await page.getByRole('button', { name: 'Zoom out' }).click();
+    await waitForText('Move or zoom in');
+    await captureScreen('map-dense');
+
+    await page.getByRole('radio', { name: 'List' }).click();
+    await page.getByRole('button', { name: 'Open now' }).click();
+    await waitForText('Look farther');
+    await captureScreen('look-farther');
+  },
+};
+
+export default scenarios;
