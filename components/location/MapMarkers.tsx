@@ -10,10 +10,10 @@ import type { Category } from '@/domain/stores/category';
 
 interface StoreMarkerProps {
   category: Category;
-  isSelected?: boolean;
+  isSelected: boolean;
 }
 
-export function StoreMarker({ category, isSelected = false }: StoreMarkerProps): ReactElement {
+export function StoreMarker({ category, isSelected }: StoreMarkerProps): ReactElement {
   return (
     <View className="h-touch w-touch items-center justify-center">
       <View
@@ -34,10 +34,20 @@ export function StoreMarker({ category, isSelected = false }: StoreMarkerProps):
   );
 }
 
-export function ClusterMarker({ count }: { count: number }): ReactElement {
+interface ClusterMarkerProps {
+  count: number;
+  isSelected: boolean;
+}
+
+export function ClusterMarker({ count, isSelected }: ClusterMarkerProps): ReactElement {
   return (
     <View className="h-touch w-touch items-center justify-center">
-      <View className="h-10 w-10 items-center justify-center rounded-full border-2 border-surface bg-accent">
+      <View
+        className={mergeClassNames(
+          'h-10 w-10 items-center justify-center rounded-full border-2 border-surface',
+          isSelected ? 'bg-foreground' : 'bg-accent',
+        )}
+      >
         <Text variant="captionStrong" tone="background" numberOfLines={1} adjustsFontSizeToFit>
           {count}
         </Text>

@@ -7,7 +7,7 @@ import { getKmPerLongitudeDegree, offsetCoordinates, type Viewport } from './vie
 export const MAX_MARKER_COUNT = 60;
 
 const TILE_SIZE = 512;
-const CLUSTER_RADIUS = 48;
+const CLUSTER_RADIUS = 44;
 const MAX_ZOOM = 21;
 /** A typical phone's width in points. Clustering needs only the approximate scale. */
 const MAP_WIDTH = 390;

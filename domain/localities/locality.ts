@@ -11,7 +11,7 @@ export interface Locality extends Coordinates {
   region: string;
   /** ISO 3166-1 alpha-2. */
   countryCode: string;
-  /** The folded name, then the folded alternative names, each between separators: `|a|b|`. */
+  /** The folded name and alternative names, each between separators: `|a|b|`. */
   searchKeys: string;
 }
 

@@ -28,7 +28,7 @@ export function foldPlaceName(text: string): string {
     .trim();
 }
 
-/** Returns whole-name matches, then prefix matches, then matches of a later word or name. */
+/** Returns whole-name matches, then prefix matches, then matches of a later word. */
 function findByName(localities: Locality[], name: string): Locality[] {
   const wholeKey = formatSearchKeys([name]);
   const keyPrefix = wholeKey.slice(0, -1);
@@ -36,7 +36,6 @@ function findByName(localities: Locality[], name: string): Locality[] {
   return [
     ...new Set([
       ...candidates.filter(({ searchKeys }) => searchKeys.includes(wholeKey)),
-      ...candidates.filter(({ searchKeys }) => searchKeys.startsWith(keyPrefix)),
       ...candidates.filter(({ searchKeys }) => searchKeys.includes(keyPrefix)),
       ...candidates.filter(({ searchKeys }) => searchKeys.includes(` ${name}`)),
     ]),

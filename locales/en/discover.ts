@@ -12,7 +12,7 @@ export const discover = {
   noneOpenMessage: 'Nothing is open right now. Stores that don’t list their hours are left out.',
   clearFilters: 'Show all stores',
   searchedSoFar: 'We’ve looked within {{distance}} so far.',
-  noMatchYet: 'No matches within {{distance}} so far.',
+  noMatchYet: 'No matches *just yet*',
   lookFarther: 'Look farther',
   endOfList: 'That’s everything within {{distance}}.',
   recenter: 'Back to my location',

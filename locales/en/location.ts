@@ -2,7 +2,7 @@ export const location = {
   title: 'Location',
   promptTitle: 'What’s *around you?*',
   promptMessage:
-    'Shopstroll shows the stores, offers and reels closest to you. Your phone’s location isn’t saved to your account or shown to stores.',
+    'Shopstroll shows the stores, offers and reels closest to you. Stores never see where you are.',
   useDevice: 'Use my current location',
   chooseManually: 'Choose on the map',
   manualTitle: 'Choose a location',
@@ -12,7 +12,7 @@ export const location = {
   pinnedLocation: 'Pinned location',
   locateMe: 'Locate me',
   devicePositionHint: 'Where your phone is now',
-  lastKnown: 'Showing where you last were.',
+  lastKnown: 'Can’t find you now. Showing where you last were.',
   change: 'Change',
   widenRadius: 'Widen to {{radius}}',
   changeLocation: 'Change location',

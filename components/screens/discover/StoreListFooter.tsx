@@ -1,8 +1,10 @@
+import Telescope from 'lucide-react-native/icons/telescope';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { Text } from '@/components/ui/Text';
 import { useIsOnline } from '@/hooks/core/useIsOnline';
 import type { NearbyStores } from '@/hooks/discover/useNearbyStores';
@@ -17,17 +19,25 @@ export function StoreListFooter({ nearby }: { nearby: NearbyStores }): ReactElem
 
   if (!query.isSuccess || query.isFetchingNextPage) return null;
   if (isReadCapReached) {
-    return (
+    const lookFartherButton = (
+      <Button
+        label={t('discover.lookFarther')}
+        variant={stores.length === 0 ? 'primary' : 'secondary'}
+        onPress={query.fetchNextPage}
+        isDisabled={!isOnline}
+      />
+    );
+    const message = t('discover.searchedSoFar', { distance });
+    return stores.length === 0 ? (
+      <EmptyState icon={Telescope} title={t('discover.noMatchYet')} message={message}>
+        {lookFartherButton}
+      </EmptyState>
+    ) : (
       <View className="gap-3 py-5">
         <Text tone="muted" className="text-center">
-          {t(stores.length > 0 ? 'discover.searchedSoFar' : 'discover.noMatchYet', { distance })}
+          {message}
         </Text>
-        <Button
-          label={t('discover.lookFarther')}
-          variant="secondary"
-          onPress={query.fetchNextPage}
-          isDisabled={!isOnline}
-        />
+        {lookFartherButton}
       </View>
     );
   }

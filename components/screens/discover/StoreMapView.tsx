@@ -16,13 +16,13 @@ import type { NearbyStores } from '@/hooks/discover/useNearbyStores';
 import { useSearchArea } from '@/hooks/location/useSearchArea';
 import { useServices } from '@/hooks/useServices';
 
-import { buildClusterMarker, buildSelectedMarker, buildUserMarker } from './buildMarkers';
+import { buildClusterMarker, buildUserMarker } from './buildMarkers';
 import { MapStatus } from './MapStatus';
 import { SelectedStores } from './SelectedStores';
 import { type DiscoverView, ViewToggle } from './ViewToggle';
 
-/** The user's position and the selected store have their own markers. */
-const MAX_CLUSTER_COUNT = MAX_MARKER_COUNT - 2;
+/** One marker is the user's position. */
+const MAX_CLUSTER_COUNT = MAX_MARKER_COUNT - 1;
 const CAMERA_MARGIN = 1.1;
 const MIN_CAMERA_RADIUS_KM = 0.2;
 /** The toggle row and one card, at the default text size. */
@@ -49,15 +49,16 @@ export function StoreMapView({ nearby, filters, onChangeView }: StoreMapViewProp
     widthKm: homeRadiusKm * 2,
     heightKm: homeRadiusKm * 3,
   });
-  const [selectedIds, setSelectedIds] = useState(nearby.stores?.slice(0, 1).map(({ id }) => id));
+  const [selectedIds, setSelectedIds] = useState(
+    nearby.stores?.slice(0, 1).map(({ id }) => id) ?? [],
+  );
 
   const { query, stores } = useMapStores(viewport, filters, nearby.stores);
-  const selectedStores = stores.filter(({ id }) => selectedIds?.includes(id));
-  const selectedStore = selectedStores.length === 1 ? selectedStores[0] : undefined;
-  const clusters = useMemo(() => {
-    const otherStores = stores.filter((store) => store !== selectedStore);
-    return clusterItems(otherStores, viewport, MAX_CLUSTER_COUNT);
-  }, [stores, selectedStore, viewport]);
+  const selectedStores = stores.filter(({ id }) => selectedIds.includes(id));
+  const clusters = useMemo(
+    () => clusterItems(stores, viewport, MAX_CLUSTER_COUNT),
+    [stores, viewport],
+  );
 
   function openCluster(cluster: Cluster<Store>): void {
     const zoomTarget = getZoomTarget(cluster);
@@ -76,17 +77,14 @@ export function StoreMapView({ nearby, filters, onChangeView }: StoreMapViewProp
         onViewportChange={setViewport}
         onPress={() => setSelectedIds([])}
         markers={[
-          ...clusters.map((cluster) => buildClusterMarker(cluster, () => openCluster(cluster))),
-          ...(selectedStore ? [buildSelectedMarker(selectedStore)] : []),
+          ...clusters.map((cluster) =>
+            buildClusterMarker(cluster, selectedIds, () => openCluster(cluster)),
+          ),
           buildUserMarker(area.center),
         ]}
       />
       <View pointerEvents="box-none" className="absolute inset-x-4 top-3">
-        <MapStatus
-          query={query}
-          center={viewport.center}
-          hasMarkers={clusters.length + selectedStores.length > 0}
-        />
+        <MapStatus query={query} center={viewport.center} hasMarkers={clusters.length > 0} />
       </View>
       <View
         pointerEvents="box-none"

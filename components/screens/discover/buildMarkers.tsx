@@ -5,7 +5,7 @@ import type { Store } from '@/domain/stores/store';
 import { i18n } from '@/locales/i18n';
 import type { MapMarker } from '@/services/map/types';
 
-const Z_INDEXES = { store: 1, cluster: 2, user: 3, selected: 4 };
+const Z_INDEXES = { user: 1, unselected: 2, selected: 3 };
 
 export function buildUserMarker(position: Coordinates): MapMarker {
   return {
@@ -17,37 +17,25 @@ export function buildUserMarker(position: Coordinates): MapMarker {
   };
 }
 
-export function buildSelectedMarker(store: Store): MapMarker {
-  return {
-    key: `selected/${store.id}/${store.category}`,
-    position: store,
-    label: store.name,
-    content: <StoreMarker category={store.category} isSelected />,
-    zIndex: Z_INDEXES.selected,
-  };
-}
-
 export function buildClusterMarker(
   { position, items }: Cluster<Store>,
+  selectedIds: string[],
   onPress: () => void,
 ): MapMarker {
-  const [store] = items;
-  if (items.length === 1) {
-    return {
-      key: `store/${store.id}/${store.category}`,
-      position,
-      label: store.name,
-      content: <StoreMarker category={store.category} />,
-      zIndex: Z_INDEXES.store,
-      onPress,
-    };
-  }
+  const [{ id, name, category }] = items;
+  const count = items.length;
+  const isSelected = items.some((store) => selectedIds.includes(store.id));
   return {
-    key: `cluster/${store.id}/${items.length}`,
+    key: [id, category, count, isSelected].join('/'),
     position,
-    label: i18n.t('discover.cluster', { count: items.length }),
-    content: <ClusterMarker count={items.length} />,
-    zIndex: Z_INDEXES.cluster,
+    label: count === 1 ? name : i18n.t('discover.cluster', { count }),
+    content:
+      count === 1 ? (
+        <StoreMarker category={category} isSelected={isSelected} />
+      ) : (
+        <ClusterMarker count={count} isSelected={isSelected} />
+      ),
+    zIndex: isSelected ? Z_INDEXES.selected : Z_INDEXES.unselected,
     onPress,
   };
 }

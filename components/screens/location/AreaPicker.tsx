@@ -1,7 +1,9 @@
 import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { type PickedPin, PinPicker } from '@/components/location/PinPicker';
+import { Text } from '@/components/ui/Text';
 import type { Coordinates } from '@/domain/geo/coordinates';
 import type { RadiusKm } from '@/domain/geo/searchArea';
 import { useIsOnline } from '@/hooks/core/useIsOnline';
@@ -24,6 +26,7 @@ export function AreaPicker({
   onSaved,
   ...pickerProps
 }: AreaPickerProps): ReactElement {
+  const { t } = useTranslation();
   const isOnline = useIsOnline();
   const [radiusKm, setRadiusKm] = useState(initialRadiusKm);
   const { saveLocation, isPending } = useSaveLocation();
@@ -43,6 +46,11 @@ export function AreaPicker({
       <View className="py-2">
         <RadiusSelector value={radiusKm} onChange={setRadiusKm} />
       </View>
+      {!isOnline && (
+        <Text variant="caption" tone="muted" className="text-center">
+          {t('refusals.offline')}
+        </Text>
+      )}
     </PinPicker>
   );
 }
