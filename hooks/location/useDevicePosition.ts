@@ -12,7 +12,7 @@ import { useProfile } from '@/hooks/users/useProfile';
 import { useServices } from '@/hooks/useServices';
 import { devicePosition } from '@/state/devicePosition';
 
-const DEVICE_POSITION_KEY = ['devicePosition'];
+export const DEVICE_POSITION_KEY = ['devicePosition'];
 
 /** Asks for permission if needed, and resolves to the device's position. */
 export function useLocateDevice(): UseMutationResult<Coordinates, Error, void> {

@@ -1,4 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +8,7 @@ import { PagedList } from '@/components/ui/PagedList';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import type { StoreFilters } from '@/domain/stores/storeFilters';
 import type { NearbyStores } from '@/hooks/discover/useNearbyStores';
+import { useRefreshDiscover } from '@/hooks/discover/useRefreshDiscover';
 
 import { NoStoresState } from './NoStoresState';
 import { StoreListFooter } from './StoreListFooter';
@@ -28,7 +28,7 @@ export function StoreListView({
   onChangeView,
 }: StoreListViewProps): ReactElement {
   const { t } = useTranslation();
-  const queryClient = useQueryClient();
+  const refreshDiscover = useRefreshDiscover();
   const { query, stores, isReadCapReached } = nearby;
 
   return (
@@ -36,7 +36,7 @@ export function StoreListView({
       query={{ ...query, hasNextPage: query.hasNextPage && !isReadCapReached }}
       items={stores}
       renderItem={(store) => <BadgedStoreCard store={store} />}
-      onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
+      onRefresh={refreshDiscover}
       header={
         <>
           <NearbyOffersStrip category={filters.category} />
