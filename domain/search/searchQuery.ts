@@ -8,7 +8,7 @@ export const SEARCH_TEXT_MAX_LENGTH = 200;
 export const INTERPRETATION_TIMEOUT_MS = 8000;
 export const INTERPRETATION_TASK_NAME = 'search_query';
 
-const MAX_KEYWORD_COUNT = 12;
+export const MAX_KEYWORD_COUNT = 12;
 
 export const RESULT_TYPES = ['product', 'store', 'offer'] as const;
 export type ResultType = (typeof RESULT_TYPES)[number];
