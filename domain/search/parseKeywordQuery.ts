@@ -3,10 +3,10 @@ import { parseAmount } from '@/domain/money/parseAmount';
 
 import { splitWords } from './tokenizeText';
 
-const CURRENCY = String.raw`(?:\p{Sc}|rs\.?|inr|usd|eur|gbp|rupees?|dollars?|euros?|bucks|quid)`;
+const CURRENCY = String.raw`(?:\p{Sc}|rs\.?|inr|usd|eur|gbp|rupees?|dollars?|euros?|pounds?|bucks|quid)`;
 const NUMBER = String.raw`(\p{Nd}+(?:[.,]\p{Nd}+)*)(?:\s?(k|thousand|lakhs?|lacs?)\b)?`;
 const AMOUNT = String.raw`(?:${CURRENCY}\s?)?${NUMBER}(?:\s?(?:${CURRENCY}|/-)(?![a-z]))?`;
-const CEILING_PREFIX = String.raw`\b(?:(?:price[ds]?|costing|for) )?(?:under|below|(?:less|cheaper|no more|not more) than|up ?to|within|at most|max(?:imum)?|budget(?: of| is)?)|<=?`;
+const CEILING_PREFIX = String.raw`\b(?:(?:price[ds]?|costing|for) )?(?:under|below|(?:less|cheaper|no more|not more) than|up ?to|within|at most|maximum|max price|budget(?: of| is)?)|<=?`;
 const CEILING_SUFFIX = String.raw`or (?:less|under|below)\b`;
 const CEILING_PATTERN = new RegExp(
   String.raw`(?:${CEILING_PREFIX})\s?${AMOUNT}|${AMOUNT} ${CEILING_SUFFIX}`,
@@ -15,7 +15,7 @@ const CEILING_PATTERN = new RegExp(
 
 /** What follows a number that measures something other than money. */
 const UNIT_PATTERN =
-  /^(?:[a-z%"”']|[\s-](?:%|(?:years?|yrs?|months?|weeks?|days?|hours?|hrs?|min(?:ute)?s?|lbs?|pounds?|oz|ounces?|kgs?|kilos?|g|grams?|ml|l|lit(?:re|er)s?|gallons?|mm|cm|m|km|kms|met(?:re|er)s?|miles?|inch(?:es)?|ft|feet|foot|[gmt]b|w|watts?|mah|cal(?:orie)?s?|people|persons?|seats?|pieces?|pcs|percent)\b))/;
+  /^(?:[a-z%"”']|[\s-](?:%|(?:years?|yrs?|months?|weeks?|days?|hours?|hrs?|min(?:ute)?s?|lbs?|oz|ounces?|kgs?|kilos?|g|grams?|ml|l|lit(?:re|er)s?|gallons?|mm|cm|m|km|kms|met(?:re|er)s?|miles?|inch(?:es)?|ft|feet|foot|[gmt]b|w|watts?|mah|cal(?:orie)?s?|people|persons?|seats?|pieces?|pcs|percent)\b))/;
 
 const MULTIPLIERS: Record<string, number> = { k: 1e3, t: 1e3, l: 1e5 };
 
@@ -30,6 +30,8 @@ export interface KeywordQuery {
 
 function readCeiling(match: RegExpMatchArray, text: string, locale: string): number | null {
   if (UNIT_PATTERN.test(text.slice((match.index ?? 0) + match[0].length))) return null;
+  const isWeight = match[0].includes('pound') && !locale.endsWith('-GB');
+  if (isWeight) return null;
   const result = parseAmount(match[1] ?? match[3] ?? '', locale);
   if (!('amount' in result)) return null;
   const multiplier = MULTIPLIERS[(match[2] ?? match[4] ?? '').charAt(0)] ?? 1;

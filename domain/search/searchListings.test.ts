@@ -1,0 +1,249 @@
+import fc from 'fast-check';
+
+import { HOUR_MS } from '@/domain/time/durations';
+import {
+  buildSearchableOffer,
+  buildSearchableProduct,
+  buildSearchableStore,
+  buildStoreAt,
+  SEARCH_AREA,
+} from '@/tests/support/builders/searchableListing';
+import { createMemoryListingIndex } from '@/tests/support/memoryListingIndex';
+
+import type { SearchableListing } from './listingIndex';
+import { parseKeywordQuery } from './parseKeywordQuery';
+import { NO_FILTERS, type SearchFilters, type SearchRequest } from './searchFilters';
+import { searchListings, type SearchResult } from './searchListings';
+
+type Options = Partial<SearchFilters> &
+  Partial<Pick<SearchRequest, 'blockedStoreIds' | 'pageCount'>>;
+
+function buildRequest(text: string, options: Options = {}): SearchRequest {
+  const { blockedStoreIds = [], pageCount = 1, ...filters } = options;
+  const { keywords, priceMax } = parseKeywordQuery(text);
+  const allFilters = { ...NO_FILTERS, priceMax, ...filters };
+  return { keywords, area: SEARCH_AREA, filters: allFilters, blockedStoreIds, pageCount };
+}
+
+function runSearch(
+  listings: SearchableListing[],
+  text: string,
+  options?: Options,
+): Promise<SearchResult> {
+  return searchListings(
+    createMemoryListingIndex(listings),
+    buildRequest(text, options),
+    Date.now(),
+  );
+}
+
+async function findTitles(
+  listings: SearchableListing[],
+  text: string,
+  options?: Options,
+): Promise<string[]> {
+  return (await runSearch(listings, text, options)).hits.map((hit) => hit.title);
+}
+
+function buildMany(
+  count: number,
+  build: (index: number) => SearchableListing,
+): SearchableListing[] {
+  return Array.from({ length: count }, (_, index) => build(index));
+}
+
+describe('matching', () => {
+  it.each([
+    ['running shoe', 'Blue running shoes'],
+    ['cheap running shoes size 9', 'Blue running shoes'],
+    ['creme brulee', 'Crème brûlée'],
+    ['दाल', 'तूर दाल'],
+    ['茶', '西湖龙井绿茶'],
+    ['シューズ', 'ランニングシューズ'],
+    ['รองเท้า', 'รองเท้าวิ่งผู้ชาย'],
+    ['runing shoes', 'Blue running shoes'],
+    ['snaekers', 'White sneaker'],
+    ['малоко', 'Молоко'],
+  ])('finds by "%s" only the product "%s"', async (text, title) => {
+    const listings = [title, '9 inch pan, family size', 'दिल'].map((name) =>
+      buildSearchableProduct(name),
+    );
+
+    expect(await findTitles(listings, text)).toEqual([title]);
+  });
+
+  it('finds a word after any one edit', async () => {
+    const edits = fc.record({
+      word: fc.constantFrom('lamp', 'kurta', 'jacket', 'biryani', 'refrigerator'),
+      position: fc.nat(),
+      letter: fc.constantFrom(...'qxz'),
+      kindIndex: fc.nat(3),
+    });
+    await fc.assert(
+      fc.asyncProperty(edits, async ({ word, position, letter, kindIndex }) => {
+        const start = word.slice(0, position % word.length);
+        const rest = word.slice(start.length);
+        const transposed = rest.charAt(1) + rest.charAt(0) + rest.slice(2);
+        const editedRests = [letter + rest, rest.slice(1), letter + rest.slice(1), transposed];
+
+        const titles = await findTitles(
+          [buildSearchableProduct(word)],
+          start + editedRests[kindIndex],
+        );
+
+        expect(titles).toEqual([word]);
+      }),
+    );
+  });
+
+  it('reports the corrected words', async () => {
+    const { correctedText } = await runSearch(
+      [buildSearchableProduct('Running shoes')],
+      'runing shoes',
+    );
+
+    expect(correctedText).toBe('running shoes');
+  });
+
+  it('finds a store by the beginning of its name', async () => {
+    const listings = [buildSearchableStore(buildStoreAt(1, { name: 'Stride Sports' }))];
+
+    expect(await findTitles(listings, 'stri')).toEqual(['Stride Sports']);
+  });
+
+  it('finds plumbing providers and services by "plumber"', async () => {
+    const category = 'professional_services';
+    const store = buildStoreAt(1, { name: 'Fixit', category, description: 'Plumbing and more' });
+    const listings = [
+      buildSearchableStore(store),
+      buildSearchableProduct('Plumbing visit', {}, store),
+    ];
+
+    expect((await findTitles(listings, 'plumber')).sort()).toEqual(['Fixit', 'Plumbing visit']);
+  });
+
+  it('finds only the active offers by "deals"', async () => {
+    const listings = [
+      buildSearchableOffer('Active'),
+      buildSearchableOffer('Expired', { endsAt: Date.now() - 1 }),
+      buildSearchableOffer('Scheduled', { startsAt: Date.now() + HOUR_MS }),
+    ];
+
+    expect(await findTitles(listings, 'deals')).toEqual(['Active']);
+  });
+
+  it('leaves out a match just outside the radius', async () => {
+    const listings = [
+      buildSearchableProduct('Inside mug', {}, buildStoreAt(4.99)),
+      buildSearchableProduct('Outside mug', {}, buildStoreAt(5.01)),
+    ];
+
+    expect(await findTitles(listings, 'mug')).toEqual(['Inside mug']);
+  });
+
+  it('applies a price ceiling to priced products only', async () => {
+    const listings = [
+      buildSearchableProduct('Cheap mug', { price: 100 }),
+      buildSearchableProduct('Dear mug', { price: 101 }),
+      buildSearchableProduct('Unpriced mug', { price: null }),
+      buildSearchableStore(buildStoreAt(1, { name: 'Mug House' })),
+    ];
+
+    const titles = await findTitles(listings, 'mug under 100');
+
+    expect(titles.sort()).toEqual(['Cheap mug', 'Mug House', 'Unpriced mug']);
+  });
+});
+
+describe('ranking', () => {
+  it('puts the named item before one that shares only its qualifier', async () => {
+    const listings = ['Bedroom mirror', 'Wall rack'].map((title) => buildSearchableProduct(title));
+
+    expect(await findTitles(listings, 'rack for bedroom')).toEqual(['Wall rack', 'Bedroom mirror']);
+  });
+
+  it('orders equal matches by availability, then distance', async () => {
+    const listings = [
+      buildSearchableProduct('Gone mug', { availability: 'out' }, buildStoreAt(0.5)),
+      buildSearchableProduct('Far mug', {}, buildStoreAt(4)),
+      buildSearchableProduct('Near mug', {}, buildStoreAt(1)),
+    ];
+
+    expect(await findTitles(listings, 'mug')).toEqual(['Near mug', 'Far mug', 'Gone mug']);
+  });
+});
+
+describe('with more matches than one search reads', () => {
+  const buildSouthernMug = (index: number): SearchableListing =>
+    buildSearchableProduct(
+      'Other mug',
+      { price: 900, availability: 'out' },
+      buildStoreAt(-1 - index / 500, { hours: 'Mo-Su off' }),
+    );
+  const farStore = buildStoreAt(4.5, { category: 'home_essentials', hours: '24/7' });
+  const farMug = buildSearchableProduct('Expected mug', { price: 50 }, farStore);
+
+  it('finds the nearest match although far ones sort first', async () => {
+    const nearMug = buildSearchableProduct('Expected mug', {}, buildStoreAt(0.3));
+
+    const titles = await findTitles([...buildMany(1000, buildSouthernMug), nearMug], 'mug');
+
+    expect(titles[0]).toBe('Expected mug');
+  });
+
+  it.each<Options>([
+    { priceMax: 100 },
+    { category: 'home_essentials' },
+    { isInStock: true },
+    { isOpenNow: true },
+  ])('finds the one match of the filter %j', async (filters) => {
+    const listings = [...buildMany(300, buildSouthernMug), farMug];
+
+    expect(await findTitles(listings, 'mug', filters)).toEqual(['Expected mug']);
+  });
+
+  it('reads past the products of a blocked store', async () => {
+    const store = buildStoreAt(0.2);
+    const listings = [...buildMany(300, () => buildSearchableProduct('Mug', {}, store)), farMug];
+
+    const titles = await findTitles(listings, 'mug', { blockedStoreIds: [store.id] });
+
+    expect(titles).toEqual(['Expected mug']);
+  });
+
+  it('finds a store and an offer among the products', async () => {
+    const listings = [
+      ...buildMany(300, buildSouthernMug),
+      buildSearchableStore(buildStoreAt(4, { name: 'Mug House' })),
+      buildSearchableOffer('Mug week', {}, farStore),
+    ];
+
+    expect(await findTitles(listings, 'mug')).toEqual(
+      expect.arrayContaining(['Mug House', 'Mug week']),
+    );
+  });
+
+  it('reports that there is more when a filter exhausts the read cap', async () => {
+    const result = await runSearch([...buildMany(900, buildSouthernMug), farMug], 'mug', {
+      isInStock: true,
+    });
+
+    expect(result).toMatchObject({ hits: [], hasMore: true });
+  });
+
+  it('reads past the cap with a larger pageCount', async () => {
+    const listings = [...buildMany(900, buildSouthernMug), farMug];
+
+    const titles = await findTitles(listings, 'mug', { isInStock: true, pageCount: 3 });
+
+    expect(titles).toEqual(['Expected mug']);
+  });
+
+  it('reads a bounded number of listings', async () => {
+    const index = createMemoryListingIndex(buildMany(2000, buildSouthernMug));
+
+    await searchListings(index, buildRequest('mug'), Date.now());
+
+    expect(index.takeUsage().readCount).toBeLessThan(300);
+  });
+});
