@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { OfferCard } from '@/components/listings/OfferCard';
+import { ProductCard } from '@/components/listings/ProductCard';
+import { StoreCard } from '@/components/stores/StoreCard';
+import { splitIntoChunks } from '@/domain/collections/chunk';
+import type { ResultEntry } from '@/domain/search/resultGroups';
+import type { ResultType } from '@/domain/search/searchQuery';
+import { formatDistance, joinDetails } from '@/locales/format';
+
+const COLUMN_COUNTS: Record<ResultType, number> = { product: 2, store: 1, offer: 1 };
+
+export interface Row {
+  id: string;
+  type: ResultType;
+  entries: ResultEntry[];
+}
+
+export function splitIntoRows(type: ResultType, entries: ResultEntry[]): Row[] {
+  return splitIntoChunks(entries, COLUMN_COUNTS[type]).map((rowEntries) => ({
+    id: rowEntries.map(({ id }) => id).join(),
+    type,
+    entries: rowEntries,
+  }));
+}
+
+interface ResultCardProps {
+  type: ResultType;
+  entry: ResultEntry;
+  now: number;
+}
+
+function ResultCard({ type, entry: { hit, productCount }, now }: ResultCardProps): ReactElement {
+  const { t } = useTranslation();
+  if (type === 'store' || hit.type === 'store') {
+    const detail = t('search.matchingProducts', { count: productCount });
+    return <StoreCard store={hit} detail={productCount > 0 ? detail : undefined} />;
+  }
+  if (hit.type === 'offer')
+    return <OfferCard listing={hit} now={now} distanceKm={hit.distanceKm} />;
+  // The distance comes first, so that a long store name cannot push it out of the line.
+  const detail = joinDetails(formatDistance(hit.distanceKm), hit.storeName);
+  return <ProductCard listing={hit} detail={detail} />;
+}
+
+export function ResultRow({ row, now }: { row: Row; now: number }): ReactElement {
+  const { type, entries } = row;
+  return (
+    <View className="flex-row gap-3">
+      {entries.map((entry) => (
+        <View key={entry.id} className="flex-1">
+          <ResultCard type={type} entry={entry} now={now} />
+        </View>
+      ))}
+      {entries.length < COLUMN_COUNTS[type] && <View className="flex-1" />}
+    </View>
+  );
+}

@@ -1,0 +1,97 @@
+import { useState } from 'react';
+
+import { parseKeywordQuery } from '@/domain/search/parseKeywordQuery';
+import { refineQuery } from '@/domain/search/refineQuery';
+import { haveSameOrder, type SortOrder } from '@/domain/search/resultGroups';
+import { NO_FILTERS, type SearchFilters } from '@/domain/search/searchFilters';
+import type { SearchQuery } from '@/domain/search/searchQuery';
+import { getDeviceLocale } from '@/locales/format';
+
+import { useInterpretation } from './useInterpretation';
+import { type ResultOptions, type SearchResults, useSearchResults } from './useSearchResults';
+
+/** `offered`: the model's results are ready, but would move a list that the user has touched. */
+export type RefinementStatus = 'pending' | 'failed' | 'offered' | 'applied' | 'unused';
+
+export interface Search extends SearchResults {
+  /** The query whose results are shown. */
+  query: SearchQuery;
+  hasModelKeywords: boolean;
+  filters: SearchFilters;
+  sortOrder: SortOrder;
+  refinementStatus: RefinementStatus;
+  /** Stops the model's answer from replacing the shown results by itself. */
+  lockResults: () => void;
+  applyRefinement: () => void;
+  /** Replaces parts of the query, whether typed or from the model. */
+  overrideQuery: (parts: Partial<SearchQuery>) => void;
+  restoreTypedKeywords: () => void;
+  applyFilters: (filters: SearchFilters, sortOrder?: SortOrder) => void;
+  loadMore: () => void;
+}
+
+const INITIAL_OPTIONS: ResultOptions = {
+  filters: NO_FILTERS,
+  sortOrder: 'relevance',
+  pageCount: 1,
+};
+
+/** The state of one search. Its component is keyed by the search, so no state outlives `text`. */
+export function useSearch(text: string): Search {
+  const [options, setOptions] = useState(INITIAL_OPTIONS);
+  const [overrides, setOverrides] = useState<Partial<SearchQuery>>({});
+  const [lockedSource, setLockedSource] = useState<'typed' | 'refined' | null>(null);
+  const interpretation = useInterpretation(text);
+
+  const parsedQuery = { ...parseKeywordQuery(text, getDeviceLocale()), category: null, type: null };
+  const typedQuery = { ...parsedQuery, ...overrides };
+  const refinedQuery = interpretation.data
+    ? { ...refineQuery(parsedQuery, interpretation.data), ...overrides }
+    : typedQuery;
+  const typed = useSearchResults(typedQuery, options, lockedSource !== 'refined');
+  const refined = useSearchResults(refinedQuery, options, true);
+
+  function getRefinementStatus(): RefinementStatus {
+    if (interpretation.isError) return 'failed';
+    if (lockedSource === 'refined') return 'applied';
+    if (interpretation.isPending || refined.resultQuery.isPending) return 'pending';
+    if (!refined.groups) return 'unused';
+    if (typed.groups && haveSameOrder(typed.groups, refined.groups)) return 'applied';
+    if (refined.groups.length === 0) return 'unused';
+    return lockedSource === 'typed' ? 'offered' : 'applied';
+  }
+
+  const refinementStatus = getRefinementStatus();
+  const isRefined = refinementStatus === 'applied';
+  const query = isRefined ? refinedQuery : typedQuery;
+
+  function lockResults(): void {
+    setLockedSource(isRefined ? 'refined' : 'typed');
+  }
+
+  function overrideQuery(parts: Partial<SearchQuery>): void {
+    lockResults();
+    setOverrides({ ...overrides, ...parts });
+  }
+
+  return {
+    ...(isRefined ? refined : typed),
+    query,
+    hasModelKeywords: query.keywords.join() !== parsedQuery.keywords.join(),
+    filters: { ...options.filters, priceMax: query.priceMax },
+    sortOrder: options.sortOrder,
+    refinementStatus,
+    lockResults,
+    applyRefinement: () => setLockedSource('refined'),
+    overrideQuery,
+    restoreTypedKeywords: () => overrideQuery({ keywords: parsedQuery.keywords }),
+    applyFilters({ priceMax, ...filters }, sortOrder = options.sortOrder) {
+      overrideQuery({ priceMax });
+      setOptions({ filters, sortOrder, pageCount: 1 });
+    },
+    loadMore() {
+      lockResults();
+      setOptions({ ...options, pageCount: options.pageCount + 1 });
+    },
+  };
+}
