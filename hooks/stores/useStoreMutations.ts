@@ -1,5 +1,6 @@
 import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
 
+import { nearbyStoreKeys } from '@/api/discover/nearbyStores';
 import { createStore, storeKeys, updateStore } from '@/api/stores/store';
 import type { Store, StoreChanges, StoreDetails } from '@/domain/stores/store';
 import { usePatchProfile } from '@/hooks/users/useProfile';
@@ -13,6 +14,7 @@ export function useCreateStore(): UseMutationResult<Store, Error, StoreDetails> 
     mutationFn: (details) => createStore(backend, details),
     onSuccess(store) {
       queryClient.setQueryData(storeKeys.owned(store.id), store);
+      void queryClient.invalidateQueries({ queryKey: nearbyStoreKeys.all });
       patchProfile({ storeId: store.id });
     },
   });
@@ -24,6 +26,7 @@ export function useUpdateStore(storeId: string): UseMutationResult<void, Error, 
   return useMutation({
     mutationFn: (changes) => updateStore(backend, storeId, changes),
     onSuccess(_result, changes) {
+      void queryClient.invalidateQueries({ queryKey: nearbyStoreKeys.all });
       for (const queryKey of [storeKeys.owned(storeId), storeKeys.detail(storeId)]) {
         queryClient.setQueryData<Store | null>(
           queryKey,
