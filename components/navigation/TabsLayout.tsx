@@ -1,6 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 import Compass from 'lucide-react-native/icons/compass';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Search from 'lucide-react-native/icons/search';
 import StoreIcon from 'lucide-react-native/icons/store';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +16,7 @@ export function TabsLayout(): ReactElement {
 
   const tabs: Tab[] = [
     { routeName: 'index', label: t('tabs.discover'), icon: Compass },
+    { routeName: 'search', label: t('tabs.search'), icon: Search },
     { routeName: 'bills', label: t('tabs.bills'), icon: ReceiptText },
   ];
   if (storeId !== null) {
