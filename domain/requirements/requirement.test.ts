@@ -1,0 +1,29 @@
+import { buildRequirement } from '@/tests/support/builders/requirement';
+
+import { getReplyState, getRequirementStatus } from './requirement';
+
+describe('getRequirementStatus', () => {
+  it.each([
+    ['open', 999, 'open'],
+    ['open', 1000, 'expired'],
+    ['answered', 1000, 'expired'],
+    ['closed', 1000, 'closed'],
+  ] as const)('reads %s with expiresAt 1000 at time %d as %s', (status, now, expectedStatus) => {
+    const requirement = buildRequirement({ status, expiresAt: 1000 });
+
+    expect(getRequirementStatus(requirement, now)).toBe(expectedStatus);
+  });
+});
+
+describe('getReplyState', () => {
+  it.each([
+    ['open', ['store'], 'answered'],
+    ['answered', [], 'open'],
+    ['closed', ['store'], 'closed'],
+    ['expired', ['store'], 'expired'],
+  ] as const)('turns %s with replies from %j into %s', (status, storeIds, expectedStatus) => {
+    const state = getReplyState(buildRequirement({ status, replyStoreIds: [...storeIds] }));
+
+    expect(state).toEqual({ status: expectedStatus, replyCount: storeIds.length });
+  });
+});

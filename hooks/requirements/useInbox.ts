@@ -1,0 +1,72 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import {
+  fetchReplyRate,
+  getInboxEntryQuery,
+  getInboxQuery,
+  inboxKeys,
+} from '@/api/requirements/inbox';
+import { fetchOwnReply, replyKeys } from '@/api/requirements/replies';
+import { type InboxEntry, type InboxFilter, isEntryActive } from '@/domain/requirements/inboxEntry';
+import type { ReplyContent } from '@/domain/requirements/reply';
+import { getRequirementContentId } from '@/domain/requirements/requirement';
+import { type LiveList, useLiveList } from '@/hooks/core/useLiveList';
+import { useLiveQuery } from '@/hooks/core/useLiveQuery';
+import { useNow } from '@/hooks/core/useNow';
+import { useMyStore } from '@/hooks/stores/useMyStore';
+import { useProfile } from '@/hooks/users/useProfile';
+import { useBackend } from '@/hooks/useServices';
+
+function useIsReported(): (entry: InboxEntry) => boolean {
+  const { reportedContentIds } = useProfile();
+  return (entry) => reportedContentIds.includes(getRequirementContentId(entry.requirementId));
+}
+
+/** The store's live entries. An unanswered one leaves at its `expiresAt`. */
+export function useInbox(filter: InboxFilter, initialCount?: number): LiveList<InboxEntry> {
+  const backend = useBackend();
+  const store = useMyStore();
+  const isReported = useIsReported();
+  const list = useLiveList(
+    (maxCount) => getInboxQuery(backend, store.id, filter, maxCount),
+    initialCount,
+  );
+  const now = useNow(list.items?.map(({ expiresAt }) => expiresAt));
+  const items = list.items?.filter(
+    (entry) => !isReported(entry) && (entry.isReplied || isEntryActive(entry, now)),
+  );
+  return { ...list, items };
+}
+
+type InboxEntryQuery = Pick<
+  UseQueryResult<InboxEntry | null>,
+  'data' | 'error' | 'isFetching' | 'refetch'
+>;
+
+/** The data is `null` for an entry that is removed, reported or another store's. */
+export function useInboxEntry(entryId: string): InboxEntryQuery {
+  const isReported = useIsReported();
+  const { data, error, isFetching, refetch } = useLiveQuery(
+    getInboxEntryQuery(useBackend(), entryId),
+  );
+  return { data: data && isReported(data) ? null : data, error, isFetching, refetch };
+}
+
+/** Has the data of a reply that was just sent even before the server has set `isReplied`. */
+export function useOwnReply(entry: InboxEntry): UseQueryResult<ReplyContent | null> {
+  const backend = useBackend();
+  return useQuery({
+    queryKey: replyKeys.own(entry.id),
+    queryFn: () => fetchOwnReply(backend, entry.id),
+    enabled: entry.isReplied,
+  });
+}
+
+export function useReplyRate(): UseQueryResult<number | null> {
+  const backend = useBackend();
+  const store = useMyStore();
+  return useQuery({
+    queryKey: inboxKeys.replyRate(),
+    queryFn: () => fetchReplyRate(backend, store.id, Date.now()),
+  });
+}
