@@ -1,0 +1,165 @@
+import { writeDocuments } from '@/dev/seed/writeDocuments';
+import { MAX_ACTIVE_REQUIREMENT_COUNT } from '@/domain/requirements/requirement';
+import { buildRequirement } from '@/tests/support/builders/requirement';
+
+import type { Preview, Scenarios } from '../scenario';
+
+function pressButton({ page }: Preview, name: string): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).filter({ visible: true }).first().click();
+}
+
+const scenarios: Scenarios = {
+  async requests({ openApp, navigateTo, waitForText, captureScreen, setOnline }) {
+    await openApp('/requests', 'shopper');
+    await waitForText('3 new');
+    await captureScreen('requests');
+
+    await setOnline(false);
+    await captureScreen('requests-offline');
+    await setOnline(true);
+
+    await navigateTo('/activity');
+    await waitForText('Sound Alley replied');
+    await captureScreen('activity');
+  },
+
+  async requestDetail(preview) {
+    const { openApp, navigateTo, waitForText, captureScreen } = preview;
+    await openApp('/request/headphones', 'shopper');
+    await waitForText('Lowest price');
+    await captureScreen('request-answered');
+
+    await pressButton(preview, 'Close request');
+    await waitForText('Close this request?');
+    await captureScreen('request-close');
+    await pressButton(preview, 'Keep it open');
+
+    for (const [name, id, text] of [
+      ['waiting', 'hikingBoots', 'Waiting for'],
+      ['closed', 'leakingTap', 'Parts are extra'],
+      ['expired', 'filmCamera', 'this time'],
+      ['hidden', 'referralLink', 'Hidden by a moderator'],
+      ['missing', 'unknown', 'This request was removed'],
+    ] as const) {
+      await navigateTo(`/request/${id}`);
+      await waitForText(text);
+      await captureScreen(`request-${name}`);
+    }
+  },
+
+  async firstRequirement(preview) {
+    const { page, openApp, createUser, navigateTo, waitForText, captureScreen } = preview;
+    await openApp('/activity', await createUser({ homeLat: 13.3, homeLng: 77.1 }));
+    await waitForText('Replies to your requests');
+    await captureScreen('activity-empty');
+
+    await navigateTo('/requests');
+    await waitForText('No requests');
+    await captureScreen('requests-empty');
+
+    await pressButton(preview, 'Post requirement');
+    await waitForText('What do you need?');
+    await captureScreen('form');
+
+    await page.getByLabel('What do you need?').fill('Mangoes');
+    await pressButton(preview, 'Post requirement');
+    await captureScreen('form-invalid');
+
+    await page.getByLabel('What do you need?').fill('A crate of ripe mangoes');
+    await pressButton(preview, 'Food');
+    await pressButton(preview, 'Post requirement');
+    await waitForText('Ask within 10 km');
+    await captureScreen('request-unreached');
+  },
+
+  async targetedForm(preview) {
+    const { openApp, waitForText, captureScreen } = preview;
+    await openApp('/store/strideSports', 'shopper');
+    await waitForText('Blue running shoes');
+    await captureScreen('store-footer');
+
+    await pressButton(preview, 'Send requirement to this store');
+    await waitForText('Change');
+    await captureScreen('form-one-store');
+
+    await pressButton(preview, 'Change');
+    await waitForText('Indigo Loom');
+    await captureScreen('form-store-picker');
+  },
+
+  async activeLimit(preview) {
+    const { firestore, openApp, createUser, waitForText, captureScreen } = preview;
+    const account = await createUser();
+    const requirements = Array.from({ length: MAX_ACTIVE_REQUIREMENT_COUNT }, (_, index) =>
+      buildRequirement({ id: `limit${index}`, userId: account.id, lat: 0, lng: 0 }),
+    );
+    await writeDocuments(firestore, 'requirements', requirements);
+    const requirementIds = requirements.map(({ id }) => id);
+    await firestore.doc(`requirementQuotas/${account.id}`).set({ requirementIds });
+
+    await openApp('/request/new?text=A crate of ripe mangoes&category=food', account);
+    await pressButton(preview, 'Post requirement');
+    await waitForText('Eggless chocolate cake');
+    await captureScreen('form-limit');
+  },
+
+  async inbox(preview) {
+    const { page, openApp, waitForText, captureScreen, setOnline } = preview;
+    await openApp('/my-store', 'owner');
+    await waitForText('Reply with this');
+    await captureScreen('my-store');
+
+    await pressButton(preview, 'Inbox');
+    await waitForText('Vanilla cupcake');
+    await captureScreen('inbox');
+
+    await setOnline(false);
+    await captureScreen('inbox-offline');
+    await setOnline(true);
+
+    await pressButton(preview, 'View photo 1');
+    await captureScreen('inbox-photo');
+    await pressButton(preview, 'Close');
+
+    await page.getByRole('radio', { name: 'Dismissed' }).click();
+    await waitForText('in case you change your mind');
+    await captureScreen('inbox-empty');
+
+    await page.getByRole('radio', { name: 'Replied' }).click();
+    await waitForText('We deliver between');
+    await captureScreen('inbox-replied');
+
+    await pressButton(preview, 'Edit reply');
+    await waitForText('Save reply');
+    await captureScreen('reply-edit');
+  },
+
+  async replyForm(preview) {
+    const { page, openApp, navigateTo, waitForText, captureScreen } = preview;
+    await openApp('/owner/inbox/officeCupcakes_crumbAndCrust', 'owner');
+    await page.getByLabel('Price in INR').fill('-5');
+    await pressButton(preview, 'Send reply');
+    await captureScreen('reply-invalid');
+
+    await navigateTo('/owner/inbox/applePies_crumbAndCrust');
+    await waitForText('This request has ended');
+    await captureScreen('reply-ended');
+
+    await navigateTo('/owner/inbox/unknown');
+    await waitForText('This request was withdrawn');
+    await captureScreen('reply-missing');
+  },
+
+  async unreachableBackend({ openApp, navigateTo, waitForText, captureScreen, stallBackend }) {
+    await openApp('/profile', 'shopper');
+    await waitForText('Sign out');
+    await stallBackend();
+    await navigateTo('/request/headphones');
+    await captureScreen('request-loading');
+
+    await waitForText('Try again');
+    await captureScreen('request-error');
+  },
+};
+
+export default scenarios;

@@ -1,0 +1,164 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { generateDocumentId } from '@/api/core/writes';
+import { fetchFirstValue } from '@/api/core/subscriptions';
+import { getInboxQuery } from '@/api/requirements/inbox';
+import { createReply } from '@/api/requirements/replies';
+import { createRequirement } from '@/api/requirements/requirements';
+import { MAX_ACTIVE_REQUIREMENT_COUNT } from '@/domain/requirements/requirement';
+import { getAdminFirestore } from '@/tests/support/adminSdk';
+import { buildProduct } from '@/tests/support/builders/product';
+import { buildRequirementDraft } from '@/tests/support/builders/requirement';
+import { writeDocument } from '@/tests/support/documents';
+import { fillField, pressButton } from '@/tests/support/interactions';
+import { renderApp } from '@/tests/support/renderApp';
+import { moveNorth } from '@/tests/support/testLocations';
+import {
+  createTestStoreOwner,
+  createTestUser,
+  type TestStoreOwner,
+  type TestUser,
+} from '@/tests/support/testUsers';
+import { waitUntil } from '@/tests/support/waitUntil';
+
+const { text: TEXT } = buildRequirementDraft();
+
+async function postRequirement({ backend, location }: TestUser): Promise<string> {
+  const draft = buildRequirementDraft({ id: generateDocumentId(backend), ...location });
+  return (await createRequirement(backend, draft)).id;
+}
+
+async function readInboxTexts({ backend, store }: TestStoreOwner): Promise<string[]> {
+  const entries = await fetchFirstValue(getInboxQuery(backend, store.id, 'pending', 20).subscribe);
+  return entries.map(({ text }) => text);
+}
+
+async function readRequirements({ userId }: TestUser) {
+  const query = getAdminFirestore().collection('requirements').where('userId', '==', userId);
+  return (await query.orderBy('createdAt', 'desc').get()).docs.map((snapshot) => snapshot.data());
+}
+
+/** A shopper whose requirement has reached the one food store near them. */
+async function createOpenRequirement() {
+  const shopper = await createTestUser();
+  const owner = await createTestStoreOwner({ location: moveNorth(shopper.location, 2) });
+  const requirementId = await postRequirement(shopper);
+  await waitUntil(async () => expect(await readInboxTexts(owner)).toEqual([TEXT]));
+  return { shopper, owner, requirementId };
+}
+
+function sendReply({ backend, store }: TestStoreOwner, requirementId: string): Promise<void> {
+  const details = { message: 'Ready by six.', price: 900, availability: 'limited' } as const;
+  return createReply(backend, { ...details, requirementId, storeId: store.id, currency: 'INR' });
+}
+
+it('6. Nearby requirement: only food stores within 5 km see it in their inbox', async () => {
+  const shopper = await createTestStoreOwner({ category: 'food' });
+  const [inside, outside, otherCategory] = await Promise.all([
+    createTestStoreOwner({ category: 'food', location: moveNorth(shopper.location, 4.9) }),
+    createTestStoreOwner({ category: 'food', location: moveNorth(shopper.location, 5.1) }),
+    createTestStoreOwner({ category: 'fashion', location: moveNorth(shopper.location, 1) }),
+  ]);
+  await renderApp({ signedInAs: shopper, path: '/requests' });
+
+  await screen.findByText('No requests yet');
+  await pressButton('Post requirement');
+  await fillField('What do you need?', TEXT);
+  await pressButton('Food');
+  await pressButton('Post requirement');
+
+  await screen.findByText('Food · sent to 1 store within 5 km');
+  const inboxes = await Promise.all([inside, outside, otherCategory, shopper].map(readInboxTexts));
+  expect(inboxes).toEqual([[TEXT], [], [], []]);
+});
+
+it('7. Reply state: a reply makes it answered with a replyCount of 1, and a second is refused', async () => {
+  const { shopper, owner, requirementId } = await createOpenRequirement();
+  await renderApp({ signedInAs: owner, path: '/owner/inbox' });
+
+  await pressButton('Write a reply');
+  await fillField('Message', 'We can bake one by six.');
+  await fillField('Price in INR', '1,250');
+  await pressButton('Send reply');
+
+  await waitUntil(async () =>
+    expect(await readRequirements(shopper)).toMatchObject([{ status: 'answered', replyCount: 1 }]),
+  );
+  await expect(sendReply(owner, requirementId)).rejects.toMatchObject({ reason: 'reply_denied' });
+});
+
+it('shows a reply on the open request as it arrives', async () => {
+  const { shopper, owner, requirementId } = await createOpenRequirement();
+  await renderApp({ signedInAs: shopper, path: `/request/${requirementId}` });
+  await screen.findByText('Waiting for replies');
+
+  await sendReply(owner, requirementId);
+
+  expect(await screen.findByText('Ready by six.')).toBeOnTheScreen();
+  expect(await screen.findByText('Answered')).toBeOnTheScreen();
+});
+
+it('clears the unread badge once the shopper has opened the reply', async () => {
+  const { shopper, owner, requirementId } = await createOpenRequirement();
+  await sendReply(owner, requirementId);
+  await renderApp({ signedInAs: shopper, path: '/requests' });
+
+  await pressButton('Activity, 1 unread');
+  await pressButton(`${owner.store.name} replied`);
+  await screen.findByText('New');
+  await pressButton('Back');
+  await pressButton('Back');
+
+  expect(await screen.findByRole('tab', { name: /^Requests$/ })).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Activity')).toBeOnTheScreen();
+});
+
+it("replies in one tap with the store's matching product", async () => {
+  const { owner, requirementId } = await createOpenRequirement();
+  const firestore = getAdminFirestore();
+  const fields = { title: 'Chocolate cake', price: 850, availability: 'limited' } as const;
+  const id = generateDocumentId(owner.backend);
+  await writeDocument(
+    firestore,
+    'products',
+    buildProduct({ ...fields, id, storeId: owner.store.id }),
+  );
+  await waitUntil(async () =>
+    expect((await firestore.doc(`listings/product_${id}`).get()).exists).toBe(true),
+  );
+  await renderApp({ signedInAs: owner, path: '/my-store' });
+
+  await pressButton('Reply with this');
+
+  await screen.findByText('Reply sent');
+  const reply = await firestore.doc(`replies/${requirementId}_${owner.store.id}`).get();
+  expect(reply.data()).toMatchObject({ price: 850, availability: 'limited' });
+});
+
+it('offers a wider radius when no store was reached', async () => {
+  const shopper = await createTestUser();
+  await createTestStoreOwner({ location: moveNorth(shopper.location, 8) });
+  await renderApp({ signedInAs: shopper, path: `/request/${await postRequirement(shopper)}` });
+
+  await pressButton('Ask within 10 km');
+
+  expect(await screen.findByText('Food · sent to 1 store within 10 km')).toBeOnTheScreen();
+});
+
+it('posts the eleventh requirement after the shopper closes one from the form', async () => {
+  const shopper = await createTestUser();
+  for (let index = 0; index < MAX_ACTIVE_REQUIREMENT_COUNT; index += 1) {
+    await postRequirement(shopper);
+  }
+  const path = '/request/new?text=Two%20dozen%20cupcakes&category=food';
+  await renderApp({ signedInAs: shopper, path });
+
+  await pressButton('Post requirement');
+  const [closeButton] = await screen.findAllByRole('button', { name: 'Close' });
+  fireEvent.press(closeButton!);
+
+  await screen.findByRole('button', { name: 'Close request' });
+  const requirements = await readRequirements(shopper);
+  expect(requirements[0]).toMatchObject({ text: 'Two dozen cupcakes', status: 'open' });
+  expect(requirements.filter(({ status }) => status === 'closed')).toHaveLength(1);
+});
