@@ -13,7 +13,6 @@ const MAP_MAX_READ_COUNT = 500;
 
 export const nearbyStoreKeys = {
   all: ['nearbyStores'] as const,
-  all: ['nearbyStores'] as const,
   list: (area: Circle, filters: StoreFilters) => ['nearbyStores', 'list', area, filters] as const,
   map: (area: Circle, visibleArea: Circle, filters: StoreFilters) =>
     ['nearbyStores', 'map', area, visibleArea, filters] as const,
