@@ -1,3 +1,4 @@
+import { seedRequirements } from './requirements';
 import { createServerContext, type ServerContext } from '@/functions/src/platform/admin';
 
 import { TEST_LOGINS } from '../testLogins';
@@ -18,6 +19,7 @@ async function seedSampleData(context: ServerContext): Promise<void> {
   const city = await seedSampleCity(context);
   await seedBills(context, city);
   await seedEngagement(context, city);
+  await seedRequirements(context, city);
 }
 
 /** Fills empty emulators. Triggers are off meanwhile, so it also writes derived documents. */

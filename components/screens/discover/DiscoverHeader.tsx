@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ActivityButton } from '@/components/notifications/ActivityButton';
 import { ProfileButton } from '@/components/navigation/ProfileButton';
 import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
@@ -43,6 +44,7 @@ export function DiscoverHeader(): ReactElement {
             <Icon icon={ChevronDown} size={18} />
           </View>
         </Touchable>
+        <ActivityButton />
         <ProfileButton />
       </View>
       {isPositionStale && (

@@ -4,6 +4,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { InboxPreview } from '@/components/requirements/InboxPreview';
+import { InboxRow } from '@/components/requirements/InboxRow';
+import { ReplyRateTile } from '@/components/requirements/ReplyRateTile';
 import { BilledTodayTile } from '@/components/bills/BilledTodayTile';
 import { CreateBillButton } from '@/components/bills/CreateBillButton';
 import { IssuedBillsRow } from '@/components/bills/IssuedBillsRow';
@@ -36,10 +39,13 @@ function MyStoreHome(): ReactElement {
         <View className="flex-row gap-2">
           <StatTile value={formatNumber(store.followerCount)} label={t('stores.home.followers')} />
           <BilledTodayTile />
+          <ReplyRateTile />
         </View>
         <CreateBillButton />
         <SetupChecklist store={store} />
+        <InboxPreview />
         <ListGroup>
+          <InboxRow />
           <ProductsRow />
           <OffersRow />
           <IssuedBillsRow />

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { SendRequirementFooter } from '@/components/requirements/SendRequirementFooter';
 import { SaveButton } from '@/components/listings/SaveButton';
 import { PagedList } from '@/components/ui/PagedList';
 import { type QueryStatus, RefreshFailedNotice } from '@/components/ui/QueryState';
@@ -59,6 +60,7 @@ export function StoreProfileBody({ store, storeQuery }: StoreProfileBodyProps): 
           </View>
         }
       />
+      <SendRequirementFooter storeId={store.id} />
       <StoreTopBar title={isPastCover ? store.name : null}>
         <SaveButton target={{ type: 'store', sourceId: store.id }} variant="surface" />
       </StoreTopBar>
