@@ -16,6 +16,7 @@ export function useCreateStore(): UseMutationResult<Store, Error, StoreDetails> 
       queryClient.setQueryData(storeKeys.owned(store.id), store);
       void queryClient.invalidateQueries({ queryKey: nearbyStoreKeys.all });
       patchProfile({ storeId: store.id });
+      void queryClient.invalidateQueries({ queryKey: nearbyStoreKeys.all });
     },
   });
 }
@@ -33,6 +34,7 @@ export function useUpdateStore(storeId: string): UseMutationResult<void, Error, 
           (store) => store && { ...store, ...changes },
         );
       }
+      void queryClient.invalidateQueries({ queryKey: nearbyStoreKeys.all });
     },
   });
 }
