@@ -1,9 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import { type Coordinates, getGeohash } from '@/domain/geo/coordinates';
 import { type Locality, parseLocalities } from '@/domain/localities/locality';
 import { parsePhone } from '@/domain/stores/phone';
-import { getRegionDefaults } from '@/domain/stores/regionDefaults';
+import { getRegionDefaults, type RegionDefaults } from '@/domain/stores/regionDefaults';
 import { buildNewStore, type Store } from '@/domain/stores/store';
 import type { ServerContext } from '@/functions/src/platform/admin';
 
@@ -14,9 +15,22 @@ import { writeDocuments } from './writeDocuments';
 
 const LOCALITIES_PATH = path.join(__dirname, '../../assets/localities.tsv');
 
-function buildCsvStore(row: CsvStore, localities: Locality[], now: number): Store {
+/** Stores in one geohash cell of this length, about 5 km wide, share a locality search. */
+const REGION_GEOHASH_LENGTH = 5;
+
+function createRegionLookup(localities: Locality[]): (position: Coordinates) => RegionDefaults {
+  const regionsByCell = new Map<string, RegionDefaults>();
+  return (position) => {
+    const cell = getGeohash(position).slice(0, REGION_GEOHASH_LENGTH);
+    const region = regionsByCell.get(cell) ?? getRegionDefaults(localities, position);
+    regionsByCell.set(cell, region);
+    return region;
+  };
+}
+
+function buildCsvStore(row: CsvStore, region: RegionDefaults, now: number): Store {
   const { rowNumber, phoneText, ...fields } = row;
-  const { countryCode, currency, timeZone } = getRegionDefaults(localities, row);
+  const { countryCode, currency, timeZone } = region;
   const phone = parsePhone(phoneText, countryCode);
   if (phone === null && phoneText !== '') {
     console.warn(`Row ${rowNumber}: left out the invalid phone ${phoneText}`);
@@ -36,15 +50,15 @@ function buildCsvStore(row: CsvStore, localities: Locality[], now: number): Stor
 
 /**
  * Writes the file's stores, and prints each row that it skips. The owner's test login owns the
- * first store, and the shopper's has no location yet.
+ * first store, and neither test login has a location yet.
  */
 export async function seedCsvStores(context: ServerContext, csvPath: string): Promise<void> {
   const { stores: rows, errors } = parseStoresCsv(await readFile(csvPath, 'utf8'));
   for (const { rowNumber, message } of errors) console.warn(`Skipped row ${rowNumber}: ${message}`);
 
-  const localities = parseLocalities(await readFile(LOCALITIES_PATH, 'utf8'));
+  const getRegion = createRegionLookup(parseLocalities(await readFile(LOCALITIES_PATH, 'utf8')));
   const [ownerStore, ...otherStores] = rows.map((row) =>
-    buildCsvStore(row, localities, context.now),
+    buildCsvStore(row, getRegion(row), context.now),
   );
   if (!ownerStore) throw new Error(`The stores CSV ${csvPath} has no valid row`);
   ownerStore.ownerId = TEST_LOGINS.owner.id;
