@@ -1,4 +1,4 @@
-import type { Circle, Coordinates } from './coordinates';
+import { type Circle, type Coordinates, KM_PER_DEGREE } from './coordinates';
 import {
   canSplitCell,
   encodeGeohash,
@@ -9,6 +9,7 @@ import {
   WORLD_CELL,
 } from './geohashCell';
 import { findInterval, type Interval, mergeIntervals, subtractIntervals } from './intervals';
+import { getKmPerLongitudeDegree } from './viewport';
 
 /**
  * Firestore allows 100 filters in a query's disjunctive normal form. Each range has two, and
@@ -38,14 +39,24 @@ export function convertToRange({ start, end }: Interval): GeohashRange {
   return { start: encodeGeohash(start), end: encodeGeohash(end) };
 }
 
+/** A flat-earth distance, which is much cheaper than the exact one and enough to rank cells. */
+function estimateDistanceKm(point: Coordinates, cell: GeohashCell, kmPerLongitude: number): number {
+  const eastKm = Math.max(0, cell.west - point.lng, point.lng - cell.east) * kmPerLongitude;
+  const northKm = Math.max(0, cell.south - point.lat, point.lat - cell.north) * KM_PER_DEGREE;
+  return (eastKm ** 2 + northKm ** 2) ** 0.5;
+}
+
 function findGaps({ center, radiusKm }: Circle, densePoints: Coordinates[]): Gap[] {
   const gaps: Gap[] = [];
+  const kmPerLongitude = getKmPerLongitudeDegree(center.lat);
 
   function visitCell(cell: GeohashCell): void {
     const areaKm2 = getCellAreaKm2(cell);
     const denseDistanceKm =
-      Math.min(radiusKm * 2, ...densePoints.map((point) => getDistanceToCellKm(point, cell))) +
-      MIN_DENSE_DISTANCE_KM;
+      Math.min(
+        radiusKm * 2,
+        ...densePoints.map((point) => estimateDistanceKm(point, cell, kmPerLongitude)),
+      ) + MIN_DENSE_DISTANCE_KM;
 
     if (getDistanceToCellKm(center, cell) > radiusKm + DISTANCE_TOLERANCE_KM) {
       const cost = areaKm2 / denseDistanceKm ** 3;

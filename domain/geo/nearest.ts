@@ -18,6 +18,7 @@ const MAX_GROWTH_FACTOR = 5;
 /** Aims past the page, since a ring that falls just short costs another round trip. */
 const COUNT_MARGIN = 1.25;
 const MIN_RING_WIDTH_KM = 0.01;
+const RING_WIDTH_RECOVERY_FACTOR = 1.25;
 const MAX_DENSE_POINT_COUNT = 6;
 
 export type WithDistance<T> = T & { distanceKm: number };
@@ -81,10 +82,10 @@ function getNextRadiusKm<T>(cursor: NearestCursor<T>, coveredKm: number, pageSiz
 function adjustRingWidthKm(
   maxRingWidthKm: number | null,
   ringWidthKm: number,
-  isTruncated: boolean,
+  isDense: boolean,
 ): number | null {
-  if (isTruncated) return Math.max(MIN_RING_WIDTH_KM, ringWidthKm / 2);
-  return maxRingWidthKm === null ? null : maxRingWidthKm * 1.25;
+  if (isDense) return Math.max(MIN_RING_WIDTH_KM, ringWidthKm / 2);
+  return maxRingWidthKm === null ? null : maxRingWidthKm * RING_WIDTH_RECOVERY_FACTOR;
 }
 
 /**
@@ -122,7 +123,9 @@ export async function findNearest<T extends GeoDocument>(
     const step = await scanIntervals(readRanges, cursor.scan, ring, limit);
 
     const matches = step.items.filter((item) => request.isMatch?.(item) ?? true);
-    const newDensePoints = step.isTruncated ? step.items.slice(-1) : [];
+    // A read that the page's cap cut short says nothing about density.
+    const isDense = step.isTruncated && limit === readLimit;
+    const newDensePoints = isDense ? step.items.slice(-1) : [];
     cursor = {
       scan: step.state,
       candidates: sortByDistance<T>([...cursor.candidates, ...matches], center).filter(
@@ -133,11 +136,7 @@ export async function findNearest<T extends GeoDocument>(
         ...cursor.densePoints,
         ...newDensePoints.map(({ lat, lng }) => ({ lat, lng })),
       ].slice(-MAX_DENSE_POINT_COUNT),
-      maxRingWidthKm: adjustRingWidthKm(
-        cursor.maxRingWidthKm,
-        ringKm - coveredKm,
-        step.isTruncated,
-      ),
+      maxRingWidthKm: adjustRingWidthKm(cursor.maxRingWidthKm, ringKm - coveredKm, isDense),
     };
     coveredKm = getCoveredRadiusKm(center, cursor.scan.readIntervals);
     readCount += step.readCount;
