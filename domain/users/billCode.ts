@@ -23,6 +23,14 @@ export function normalizeBillCode(text: string): string {
     .replace(/[^\p{L}\p{N}]/gu, '');
 }
 
+/** Returns the code after its input changes to `text`. A whole code pasted at the end replaces it. */
+export function applyBillCodeInput(code: string, text: string): string {
+  const normalizedText = normalizeBillCode(text);
+  const appendedText = normalizedText.slice(code.length);
+  const isPasted = appendedText.length >= BILL_CODE_LENGTH;
+  return (isPasted ? appendedText : normalizedText).slice(0, BILL_CODE_LENGTH);
+}
+
 export function isBillCode(text: string): boolean {
   return billCodeSchema.safeParse(text).success;
 }

@@ -155,7 +155,7 @@ export const bills = {
 };
 
 export const billsRefusals = {
-  bill_code_unknown: 'No shopper you can bill has this code. Check it with them.',
+  bill_code_unknown: 'We can’t send a bill to this code. Check it with the shopper.',
   bill_code_incomplete: 'Enter all 6 characters, or scan the QR code.',
   bill_code_character: 'Bill codes never contain “{{character}}”. Check the code.',
   bill_total_mismatch: 'The total doesn’t match the items and tax. Check the bill and try again.',

@@ -9,9 +9,9 @@ export function respondWithInsight(input: unknown): { text: string } {
   if (!facts || !category || !store || !month) throw new Error('input holds no spending totals');
 
   const sentences = [
-    `{percent ${category.sharePercent}} of your spending went on ${category.category.replaceAll('_', ' ')}.`,
-    `{month ${month.month}} was your highest month, at {amount ${facts.currency} ${month.total}},`,
-    `and {store ${store.store}} is where you spend the most.`,
+    `{percent ${category.sharePercent}} went on ${category.category.replaceAll('_', ' ')}.`,
+    `{month ${month.month}} was your highest month, at {amount ${facts.currency} ${month.total}}.`,
+    `{store ${store.store}} is your top store.`,
   ];
   return { text: sentences.join(' ') };
 }

@@ -4,7 +4,7 @@ import { Keyboard, View } from 'react-native';
 import { mergeClassNames } from '@/components/ui/mergeClassNames';
 import { Text } from '@/components/ui/Text';
 import { TextInput } from '@/components/ui/TextInput';
-import { BILL_CODE_LENGTH, isBillCode, normalizeBillCode } from '@/domain/users/billCode';
+import { applyBillCodeInput, BILL_CODE_LENGTH, isBillCode } from '@/domain/users/billCode';
 
 const POSITIONS = Array.from({ length: BILL_CODE_LENGTH }, (_, index) => index);
 
@@ -21,7 +21,7 @@ export function CodeInput({ label, code, isInvalid, onChange }: CodeInputProps):
   const activePosition = isFocused ? Math.min(code.length, BILL_CODE_LENGTH - 1) : null;
 
   function changeText(text: string): void {
-    const newCode = normalizeBillCode(text).slice(0, BILL_CODE_LENGTH);
+    const newCode = applyBillCodeInput(code, text);
     onChange(newCode);
     if (isBillCode(newCode)) Keyboard.dismiss();
   }

@@ -49,7 +49,7 @@ export function BillsScreen(): ReactElement {
           <View className="gap-3">
             {(hasHistory || isLoading) && <SpendingOverview query={summaries} />}
             {hasHistory && (
-              <SectionHeader title={t('bills.filter.history')}>
+              <SectionHeader title={t('bills.filter.history')} className="-mb-2">
                 <View className="shrink flex-row items-center gap-2">
                   <BillFilterChip
                     filter={filter}

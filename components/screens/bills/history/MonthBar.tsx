@@ -40,12 +40,12 @@ export function MonthBar(props: MonthBarProps): ReactElement {
       onPress={() => props.onPress()}
       className="flex-1 items-center gap-1.5"
     >
-      <View className="h-28 w-2/3 max-w-9 justify-end">
+      <View className="h-24 w-2/3 max-w-9 justify-end">
         <View
           className={mergeClassNames(
             'min-h-1 flex-col-reverse gap-px overflow-hidden rounded-md',
             segments.length === 0 && 'bg-border',
-            isDimmed && 'opacity-30',
+            isDimmed && 'opacity-40',
           )}
           style={{ height: `${heightFraction * 100}%` }}
         >

@@ -16,6 +16,9 @@ import { formatMonthKey } from '@/locales/formatBills';
 
 import { SpendingChart } from './SpendingChart';
 
+/** The longest amount that fits beside the period control in the display size. */
+const MAX_DISPLAY_LENGTH = 10;
+
 interface SpendingCardProps {
   report: SpendingReport;
   onChangePeriod: (months: PeriodMonths) => void;
@@ -30,6 +33,7 @@ export function SpendingCard({ report, onChangePeriod }: SpendingCardProps): Rea
   const spending =
     currencies.find(({ currency }) => currency === selectedCurrency) ?? currencies[0];
   const month = spending?.byMonth.find(({ monthKey }) => monthKey === selectedMonthKey);
+  const totalText = spending ? formatMoney((month ?? spending).total, spending.currency) : '–';
 
   function changePeriod(months: PeriodMonths): void {
     setSelectedMonthKey(null);
@@ -47,8 +51,14 @@ export function SpendingCard({ report, onChangePeriod }: SpendingCardProps): Rea
                 })
               : t('bills.chart.spent')}
           </Text>
-          <Text variant="display" isNumeric numberOfLines={1} adjustsFontSizeToFit>
-            {spending ? formatMoney((month ?? spending).total, spending.currency) : '–'}
+          <Text
+            variant={totalText.length > MAX_DISPLAY_LENGTH ? 'heading' : 'display'}
+            className="min-h-9"
+            isNumeric
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
+            {totalText}
           </Text>
         </View>
         <SegmentedControl

@@ -30,18 +30,16 @@ function Legend({
     );
   }
   return (
-    <View className="-mx-1 flex-row flex-wrap gap-y-2">
+    <View className="flex-row flex-wrap gap-x-3 gap-y-1">
       {segments.map(({ key, label, color, total }) => (
-        <View key={key} accessible className="w-1/3 flex-row gap-1.5 px-1">
-          <View className="mt-[5px] h-2 w-2 rounded-sm" style={{ backgroundColor: color }} />
-          <View className="flex-1">
-            <Text variant="caption" tone="muted" numberOfLines={1}>
-              {label}
-            </Text>
-            <Text variant="captionStrong" isNumeric numberOfLines={1} adjustsFontSizeToFit>
-              {formatMoney(total, currency)}
-            </Text>
-          </View>
+        <View key={key} accessible className="max-w-full flex-row items-center gap-1">
+          <View className="h-2 w-2 rounded-sm" style={{ backgroundColor: color }} />
+          <Text variant="caption" tone="muted" numberOfLines={1} className="shrink">
+            {label}
+          </Text>
+          <Text variant="captionStrong" isNumeric>
+            {formatMoney(total, currency)}
+          </Text>
         </View>
       ))}
     </View>

@@ -1,0 +1,255 @@
+import { FlashList } from '@shopify/flash-list';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createBill, voidBill } from '@/api/bills/billActions';
+import { writeSampleBills } from '@/dev/seed/billDocuments';
+import { codeScannerStandIn } from '@/dev/standIns/codeScannerStandIn';
+import { filesStandIn } from '@/dev/standIns/filesStandIn';
+import { getMonthKey } from '@/domain/bills/calendarKeys';
+import type { BillRequest } from '@/domain/bills/endpoints';
+import { formatMoney } from '@/locales/format';
+import { formatMonthKey } from '@/locales/formatBills';
+import { billDraft } from '@/state/billDraft';
+import { getAdminFirestore } from '@/tests/support/adminSdk';
+import { buildBillRequest } from '@/tests/support/builders/bill';
+import { buildProduct } from '@/tests/support/builders/product';
+import { writeDocument } from '@/tests/support/documents';
+import { fillField, pressButton } from '@/tests/support/interactions';
+import { setNetworkType } from '@/tests/support/mocks/network';
+import { renderApp } from '@/tests/support/renderApp';
+import {
+  createTestStoreOwner,
+  createTestUser,
+  type TestStoreOwner,
+  type TestUser,
+} from '@/tests/support/testUsers';
+import { waitUntil } from '@/tests/support/waitUntil';
+
+let owner: TestStoreOwner;
+let shopper: TestUser;
+
+beforeEach(async () => {
+  [owner, shopper] = await Promise.all([createTestStoreOwner(), createTestUser()]);
+});
+
+function sendBill(overrides: Partial<BillRequest> = {}) {
+  return createBill(owner.backend, buildBillRequest(shopper.user.billCode, overrides));
+}
+
+function fetchShopperBills() {
+  return getAdminFirestore().collection('bills').where('userId', '==', shopper.userId).get();
+}
+
+async function expectMonthTotal(amount: number): Promise<void> {
+  const month = formatMonthKey(getMonthKey(new Date(), owner.store.timeZone));
+  await waitUntil(() =>
+    expect(screen.getByRole('heading', { name: month })).toHaveTextContent(
+      `${month}${formatMoney(amount, 'INR')}`,
+    ),
+  );
+}
+
+async function typeItem(name: string, quantity: string, price: string): Promise<void> {
+  await pressButton('New item');
+  await fillField('Item', name);
+  await fillField('Quantity', quantity);
+  await fillField('Price each', price);
+  await pressButton('Add to bill');
+  await screen.findByRole('button', { name: `Edit ${name}` });
+}
+
+describe('8. Bill round trip', () => {
+  it('shows a total of 218 in this month’s group after a bill of 2 × 100 with tax 18', async () => {
+    await renderApp({ signedInAs: owner, path: '/owner/bills/new' });
+    await fillField('Shopper’s bill code', shopper.user.billCode.toLowerCase());
+    await screen.findByText('Sending to Asha');
+    await typeItem('Butter croissant', '2', '100');
+    fireEvent.press(screen.getByRole('radio', { name: 'Amount' }));
+    await fillField('Tax amount', '18');
+    await pressButton('Send bill · ₹218.00');
+    await screen.findByText('Bill #1 sent');
+
+    await renderApp({ signedInAs: shopper, path: '/bills' });
+
+    await expectMonthTotal(218);
+    expect(screen.getByRole('button', { name: /^Corner Bakery · ₹218/ })).toBeOnTheScreen();
+  });
+});
+
+describe('9. Void bill', () => {
+  it('drops the month total by 218 when the bill is voided within 24 h', async () => {
+    await sendBill({ items: [{ name: 'Sourdough loaf', qty: 1, unitPrice: 240 }], tax: 0 });
+    await sendBill();
+    await renderApp({ signedInAs: owner, path: '/owner/bills' });
+    await screen.findByText('₹458');
+
+    await pressButton(/^Asha · ₹218/);
+    await pressButton('Void bill');
+    await pressButton('Yes, void it');
+    await screen.findByText(/The store voided this bill/);
+
+    await renderApp({ signedInAs: shopper, path: '/bills' });
+    await expectMonthTotal(240);
+    expect(screen.getByRole('button', { name: /^Corner Bakery · ₹218 · Void/ })).toBeOnTheScreen();
+  });
+});
+
+describe('10. Insights minimum', () => {
+  it('asks for more bills with 2 in the period, and shows generated text with a 3rd', async () => {
+    await sendBill();
+    await sendBill();
+    await renderApp({ signedInAs: shopper, path: '/bills' });
+    await screen.findByText('Add more bills to see insights');
+
+    await sendBill();
+
+    expect(await screen.findByText('Written by AI')).toBeOnTheScreen();
+    expect(screen.getByText(/^100% went on food.*₹654.*Corner Bakery/)).toBeOnTheScreen();
+  });
+});
+
+describe('Create Bill', () => {
+  it('sends a two-item bill from the catalogue in 5 taps from My Store, scan included', async () => {
+    const storeId = owner.store.id;
+    for (const [title, price] of [
+      ['Bagel', 80],
+      ['Coffee', 60],
+    ] as const) {
+      const product = buildProduct({ id: `${storeId}${title}`, storeId, title, price });
+      await writeDocument(getAdminFirestore(), 'products', product);
+    }
+    await renderApp({ signedInAs: owner, path: '/my-store' });
+
+    await pressButton('Create bill');
+    await pressButton('Scan QR code');
+    await fillField('Text of the QR code', shopper.user.billCode);
+    await pressButton('Add Bagel · ₹80');
+    await screen.findByRole('button', { name: 'Edit Bagel' });
+    await pressButton('Add Coffee · ₹60');
+    await pressButton('Send bill · ₹140.00');
+
+    await screen.findByText('Bill #1 sent');
+    expect((await fetchShopperBills()).docs.map((bill) => bill.get('total'))).toEqual([140]);
+  });
+
+  it('keeps the draft through a refusal and a restart, and clears it once it is sent', async () => {
+    const { restartApp } = await renderApp({ signedInAs: owner, path: '/owner/bills/new' });
+    await fillField('Shopper’s bill code', shopper.user.billCode);
+    await typeItem('Loose tea', '0,25', '4.02');
+    const storeReference = getAdminFirestore().doc(`stores/${owner.store.id}`);
+    await storeReference.update({ moderationStatus: 'hidden' });
+    await pressButton('Send bill · ₹1.01');
+    await screen.findByRole('alert', { name: /can’t send bills/ });
+    await storeReference.update({ moderationStatus: 'visible' });
+
+    await restartApp('/owner/bills/new');
+    await pressButton('Send bill · ₹1.01');
+    await screen.findByText('Bill #1 sent');
+
+    await restartApp('/owner/bills/new');
+    expect(await screen.findByText('Send bill · ₹0.00')).toBeOnTheScreen();
+  });
+
+  it('asks before sending a changed draft whose earlier version went through', async () => {
+    await renderApp({ signedInAs: owner, path: '/owner/bills/new' });
+    await fillField('Shopper’s bill code', shopper.user.billCode);
+    await typeItem('Bagel', '1', '80');
+    await sendBill({ idempotencyKey: billDraft.getValue()?.idempotencyKey });
+
+    await pressButton('Send bill · ₹80.00');
+    await screen.findByText(/Bill #1 went through/);
+    await pressButton('Send as another bill');
+
+    expect(await screen.findByText('Bill #2 sent')).toBeOnTheScreen();
+  });
+
+  it('links to the settings when the camera is refused', async () => {
+    const codeScanner = { ...codeScannerStandIn, requestPermission: async () => false };
+    await renderApp({ signedInAs: owner, path: '/owner/bills/new', services: { codeScanner } });
+
+    await pressButton('Scan QR code');
+
+    expect(await screen.findByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+  });
+});
+
+describe('Bills', () => {
+  it.each(['Fashion', 'Stride'])('narrows the list and its total to %s', async (filterName) => {
+    const shoeStoreOwner = await createTestStoreOwner({ name: 'Stride', category: 'fashion' });
+    await createBill(shoeStoreOwner.backend, buildBillRequest(shopper.user.billCode, { tax: 0 }));
+    await sendBill();
+    await renderApp({ signedInAs: shopper, path: '/bills' });
+    await expectMonthTotal(418);
+
+    await pressButton('Filter');
+    await pressButton(new RegExp(`^${filterName}$`));
+
+    await expectMonthTotal(200);
+    expect(screen.queryByRole('button', { name: /^Corner Bakery · ₹218/ })).not.toBeOnTheScreen();
+  });
+
+  it('shows the month’s full total, and loads the bills past the first page', async () => {
+    const samples = Array.from({ length: 31 }, (_, index) => ({
+      store: owner.store,
+      shopper: shopper.user,
+      items: [{ name: 'Tea', qty: 1, unitPrice: 10 }],
+      taxPercent: null,
+      issuedAt: Date.now() - index,
+    }));
+    await writeSampleBills(getAdminFirestore(), samples);
+    await renderApp({ signedInAs: shopper, path: '/bills' });
+    await expectMonthTotal(310);
+    const getList = () => screen.UNSAFE_getByType(FlashList);
+
+    await waitUntil(() => {
+      getList().props.onEndReached();
+      expect(new Set(getList().props.data.map((row: { id: string }) => row.id)).size).toBe(32);
+    });
+  });
+
+  it('updates an open list when the store voids a bill', async () => {
+    const { id } = await sendBill();
+    await renderApp({ signedInAs: shopper, path: '/bills' });
+    await expectMonthTotal(218);
+
+    await voidBill(owner.backend, id);
+
+    await expectMonthTotal(0);
+  });
+
+  it('takes a rejected bill out of the history', async () => {
+    await sendBill();
+    await renderApp({ signedInAs: shopper, path: '/bills' });
+
+    await pressButton(/^Corner Bakery · ₹218/);
+    await pressButton('This isn’t my bill');
+    await pressButton('Remove bill');
+
+    expect(
+      await screen.findByText('No bills yet — show your bill code at a participating store'),
+    ).toBeOnTheScreen();
+  });
+
+  it('opens a bill from the list while offline', async () => {
+    await sendBill();
+    await renderApp({ signedInAs: shopper, path: '/bills' });
+    await expectMonthTotal(218);
+    setNetworkType('NONE');
+
+    await pressButton(/^Corner Bakery · ₹218/);
+
+    expect(await screen.findByText('2 × ₹100.00')).toBeOnTheScreen();
+  });
+
+  it('exports the bills as CSV', async () => {
+    await sendBill();
+    const shareText = jest.fn().mockResolvedValue(undefined);
+    const files = { ...filesStandIn, shareText };
+    await renderApp({ signedInAs: shopper, path: '/bills', services: { files } });
+
+    await pressButton('Export all bills as CSV');
+
+    await waitUntil(() => expect(shareText).toHaveBeenCalled());
+    expect(shareText.mock.calls[0][0].text).toContain('Butter croissant (2 × 100),18,218,218,INR');
+  });
+});
