@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
 import { setNetworkType } from '../mocks/network';
@@ -33,5 +34,7 @@ configure({ asyncUtilTimeout: WAIT_TIMEOUT_MS });
 
 beforeEach(async () => {
   setNetworkType('WIFI');
+  // No app is mounted to pass the change on, and a test's own API calls check this state.
+  onlineManager.setOnline(true);
   await AsyncStorage.clear();
 });
