@@ -92,8 +92,8 @@ export const stores = {
     viewStoreAsShopper: '{{name}}. View as shopper',
     followers: 'Followers',
     storeProfile: 'Store profile',
-    checklistTitle: 'Get ready *for shoppers*',
-    checklistProgress: '{{doneCount}} of {{stepCount}} done',
+    checklistTitle: 'Get ready *to open*',
+    checklistProgress: '{{doneCount}} of {{stepCount}}',
     steps: {
       product: 'Add your first product',
       cover: 'Add a cover photo',

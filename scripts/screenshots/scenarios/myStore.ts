@@ -7,9 +7,10 @@ import { buildNewStore } from '@/domain/stores/store';
 import type { Scenarios } from '../scenario';
 
 const scenarios: Scenarios = {
-  async home({ openApp, waitForText, captureScreen }) {
+  async home({ page, openApp, waitForText, captureScreen }) {
     await openApp('/my-store', 'owner');
     await waitForText('View as shopper');
+    await page.getByRole('progressbar', { name: 'Loading' }).first().waitFor({ state: 'hidden' });
     await captureScreen('home');
   },
 
