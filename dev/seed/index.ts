@@ -1,4 +1,3 @@
-import { seedRequirements } from './requirements';
 import { createServerContext, type ServerContext } from '@/functions/src/platform/admin';
 
 import { TEST_LOGINS } from '../testLogins';
@@ -7,6 +6,7 @@ import { seedBills } from './bills';
 import { seedCsvStores } from './csvStores';
 import { seedEngagement } from './engagement';
 import { seedListings } from './listings';
+import { seedRequirements } from './requirements';
 import { seedSampleCity } from './sampleCity';
 
 export interface SeedOptions {

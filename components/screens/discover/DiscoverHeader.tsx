@@ -5,8 +5,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ActivityButton } from '@/components/notifications/ActivityButton';
 import { ProfileButton } from '@/components/navigation/ProfileButton';
+import { ActivityButton } from '@/components/notifications/ActivityButton';
 import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';

@@ -4,12 +4,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { InboxPreview } from '@/components/requirements/InboxPreview';
-import { InboxRow } from '@/components/requirements/InboxRow';
-import { ReplyRateTile } from '@/components/requirements/ReplyRateTile';
 import { BilledTodayTile } from '@/components/bills/BilledTodayTile';
 import { CreateBillButton } from '@/components/bills/CreateBillButton';
 import { IssuedBillsRow } from '@/components/bills/IssuedBillsRow';
+import { InboxPreview } from '@/components/requirements/InboxPreview';
+import { InboxRow } from '@/components/requirements/InboxRow';
+import { ReplyRateTile } from '@/components/requirements/ReplyRateTile';
 import { HiddenStoreNotice } from '@/components/stores/HiddenStoreNotice';
 import { MyStoreGate } from '@/components/stores/MyStoreGate';
 import { ListGroup } from '@/components/ui/ListGroup';

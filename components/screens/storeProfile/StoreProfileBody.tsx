@@ -2,8 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { SendRequirementFooter } from '@/components/requirements/SendRequirementFooter';
 import { SaveButton } from '@/components/listings/SaveButton';
+import { SendRequirementFooter } from '@/components/requirements/SendRequirementFooter';
 import { PagedList } from '@/components/ui/PagedList';
 import { type QueryStatus, RefreshFailedNotice } from '@/components/ui/QueryState';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
