@@ -182,7 +182,7 @@ describe('Bills', () => {
     await expectMonthTotal(418);
 
     await pressButton('Filter');
-    await pressButton(new RegExp(`^${filterName}$`));
+    fireEvent.press(await screen.findByLabelText(filterName));
 
     await expectMonthTotal(200);
     expect(screen.queryByRole('button', { name: /^Corner Bakery · ₹218/ })).not.toBeOnTheScreen();
