@@ -32,7 +32,7 @@ export function readSummaries(
     return { reference, scope, entries: summary?.entries ?? [], revision: summary?.revision ?? 0 };
   }
 
-  const reads = [];
+  const reads: Promise<SummaryDocument>[] = [];
   if (userId !== null) {
     const path = `spendingSummaries/${getSummaryId(userId, monthKey)}`;
     reads.push(readSummary(path, { userId, monthKey }));
