@@ -1,8 +1,8 @@
-import { generateDocumentId } from '@/api/core/writes';
 import { splitIntoChunks } from '@/domain/collections/chunk';
+import type { CsvProduct } from '@/domain/products/csv/convertRows';
 import { IMPORT_MAX_BYTE_COUNT } from '@/domain/products/csv/importLimits';
 import { type ParsedProductCsv, parseProductCsv } from '@/domain/products/csv/parseProductCsv';
-import { type ImportPlan, planImport } from '@/domain/products/csv/planImport';
+import { type ImportPlan, planImport, type ProductUpdate } from '@/domain/products/csv/planImport';
 import { RefusalError } from '@/domain/refusal';
 import type { Backend } from '@/services/backend/types';
 import type { PickedFile } from '@/services/files/types';
@@ -13,6 +13,7 @@ import {
   prepareCreate,
   prepareUpdate,
   type ProductStore,
+  type ProductWrite,
 } from './productWrites';
 
 /** The rules look up the owner's profile for each write, and a transaction may look up 20. */
@@ -44,40 +45,41 @@ export async function fetchImportPlan(
   return planImport(file, await fetchAllProducts(backend, storeId));
 }
 
-/**
- * Writes `plan`, and stops early if `signal` aborts. What was written before a failure remains,
- * so continue with a new plan.
- */
+interface ImportOptions {
+  /**
+   * Starts the ID of each added product. With the same one, a retry cannot duplicate a write that
+   * timed out and is committed late.
+   */
+  importId: string;
+  onProgress?: (writtenCount: number) => void;
+  signal?: AbortSignal;
+}
+
+/** Writes `plan`. What was written before a failure or an abort remains; plan again to continue. */
 export async function applyImportPlan(
   backend: Backend,
   store: ProductStore,
-  plan: ImportPlan,
-  options: { onProgress?: (writtenCount: number) => void; signal?: AbortSignal } = {},
+  { additions, updates }: ImportPlan,
+  { importId, onProgress, signal }: ImportOptions,
 ): Promise<void> {
   let writtenCount = 0;
 
-  async function commitChunk(
-    chunk: (ImportPlan['additions'][number] | ImportPlan['updates'][number])[],
-  ): Promise<void> {
-    const writes = chunk.map((item) =>
-      'changes' in item
-        ? prepareUpdate(backend, store, item.product.id, item.changes)
-        : prepareCreate(backend, store, generateDocumentId(backend), {
-            title: item.title,
-            description: item.description,
-            price: item.price,
-            availability: item.availability ?? 'in_stock',
-            imageUrls: [],
-          }),
-    );
-    await commitProductWrites(backend, writes);
-    writtenCount += chunk.length;
-    options.onProgress?.(writtenCount);
+  function prepareWrite(entry: CsvProduct | ProductUpdate): ProductWrite {
+    if ('changes' in entry) return prepareUpdate(backend, store, entry.product.id, entry.changes);
+    const { rowNumber, title, description, price, availability } = entry;
+    const details = { title, description, price, availability: availability ?? 'in_stock' };
+    return prepareCreate(backend, store, `${importId}${rowNumber}`, { ...details, imageUrls: [] });
   }
 
-  const chunks = splitIntoChunks([...plan.additions, ...plan.updates], WRITES_PER_TRANSACTION);
+  async function commitChunk(chunk: (CsvProduct | ProductUpdate)[]): Promise<void> {
+    await commitProductWrites(backend, chunk.map(prepareWrite));
+    writtenCount += chunk.length;
+    onProgress?.(writtenCount);
+  }
+
+  const chunks = splitIntoChunks([...additions, ...updates], WRITES_PER_TRANSACTION);
   for (const parallelChunks of splitIntoChunks(chunks, PARALLEL_TRANSACTION_COUNT)) {
-    if (options.signal?.aborted) return;
+    if (signal?.aborted) return;
     // Every transaction settles first, so that the next plan sees all that was written.
     const results = await Promise.allSettled(parallelChunks.map(commitChunk));
     const failure = results.find((result) => result.status === 'rejected');

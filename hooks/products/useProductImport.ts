@@ -1,6 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 
+import { generateDocumentId } from '@/api/core/writes';
 import { applyImportPlan, fetchImportPlan, readProductFile } from '@/api/products/productImport';
 import type { ParsedProductCsv } from '@/domain/products/csv/parseProductCsv';
 import type { ImportPlan } from '@/domain/products/csv/planImport';
@@ -44,6 +45,7 @@ export function useRunImport(preview: ImportPreview): {
 } {
   const { backend } = useServices();
   const store = useMyStore();
+  const [importId] = useState(() => generateDocumentId(backend));
   const [writtenCount, setWrittenCount] = useState(0);
   const controllerRef = useRef<AbortController | null>(null);
 
@@ -56,6 +58,7 @@ export function useRunImport(preview: ImportPreview): {
       const plan = isRetry ? await fetchImportPlan(backend, store.id, preview.file) : preview.plan;
       const earlierCount = Math.max(0, countWrites(preview.plan) - countWrites(plan));
       await applyImportPlan(backend, store, plan, {
+        importId,
         signal: controllerRef.current.signal,
         onProgress: (count) => setWrittenCount(earlierCount + count),
       });

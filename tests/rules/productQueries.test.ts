@@ -1,3 +1,4 @@
+import { generateDocumentId } from '@/api/core/writes';
 import { applyImportPlan, fetchImportPlan } from '@/api/products/productImport';
 import { fetchAllProducts, fetchProductCount, searchProducts } from '@/api/products/productReads';
 import { createProduct, deleteProduct, updateProduct } from '@/api/products/productWrites';
@@ -26,7 +27,11 @@ let backend: Backend;
 
 async function importText(text: string, signal?: AbortSignal, onProgress?: () => void) {
   const plan = await fetchImportPlan(backend, store.id, parseProductCsv(text, 'en-IN'));
-  await applyImportPlan(backend, store, plan, { signal, onProgress });
+  await applyImportPlan(backend, store, plan, {
+    importId: generateDocumentId(backend),
+    signal,
+    onProgress,
+  });
 }
 
 async function searchTitles(text: string): Promise<string[]> {
