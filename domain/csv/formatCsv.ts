@@ -6,7 +6,7 @@ export const CSV_MIME_TYPE = 'text/csv';
 const BYTE_ORDER_MARK = '\ufeff';
 
 /** A cell that a spreadsheet would evaluate. Leading apostrophes match so that escaping inverts. */
-const FORMULA_PATTERN = /^'*[=+\-@\t\r]/;
+const FORMULA_PATTERN = /^'*[=+\-@\t\r\n]/;
 
 /** Returns CSV in which no text cell can run as a formula. `null` is an empty cell. */
 export function formatCsv(rows: (string | number | null)[][]): string {

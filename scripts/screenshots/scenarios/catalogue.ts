@@ -10,9 +10,12 @@ import { DAY_MS } from '@/domain/time/durations';
 import { resolveProjectPath } from '../../paths';
 import type { Preview, Scenarios } from '../scenario';
 
-const PHOTO_PATHS = ['bakery', 'plants', 'shoes', 'headphones'].map((name) =>
-  resolveProjectPath('assets', 'showcase', `${name}.png`),
-);
+/** Returns the files of four of the seeded owner's product photos. */
+async function listPhotoPaths({ firestore }: Preview): Promise<string[]> {
+  const products = firestore.collection('products').where('storeId', '==', OWNER_STORE_ID);
+  const { docs } = await products.limit(4).get();
+  return docs.map((product) => resolveProjectPath(`dev/public${product.get('imageUrls')[0]}`));
+}
 
 function pressButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name, exact: true }).filter({ visible: true }).last().click();
@@ -95,7 +98,7 @@ const scenarios: Scenarios = {
 
     await page.getByLabel('Name').fill('Celebration hamper');
     await page.getByLabel('Price in INR').fill('2,500');
-    await chooseFiles(page, 'Choose photo', PHOTO_PATHS);
+    await chooseFiles(page, 'Choose photo', await listPhotoPaths(preview));
     await page.getByLabel('Remove photo 4').waitFor();
     await captureScreen('product-photos');
 
