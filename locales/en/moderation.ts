@@ -1,3 +1,99 @@
-export const moderation = {};
+export const moderation = {
+  more: 'More options',
+  types: {
+    store: 'Store',
+    product: 'Product',
+    offer: 'Offer',
+    reel: 'Reel',
+    requirement: 'Request',
+  },
+  reasons: {
+    spam: 'Spam',
+    misleading: 'Misleading',
+    offensive: 'Offensive',
+    illegal: 'Illegal',
+    other: 'Something else',
+  },
+  reasonDescriptions: {
+    spam: 'Repeated posts, unwanted ads or links',
+    misleading: 'A scam, a fake, or a false price or claim',
+    offensive: 'Hate, harassment, violence or nudity',
+    illegal: 'Banned goods, or someone else’s work',
+    other: 'It breaks the rules in another way',
+  },
+  report: {
+    titles: {
+      store: 'Report this store',
+      product: 'Report this product',
+      offer: 'Report this offer',
+      reel: 'Report this reel',
+      requirement: 'Report this request',
+    },
+    message: 'You won’t see it again. Whoever posted it isn’t told who reported it.',
+    send: 'Send report',
+    sent: 'Thanks. A moderator will review it.',
+    doneTitle: 'You reported this',
+    storeDoneTitle: 'You reported this store',
+    doneMessage: 'It’s hidden from you, and our moderators have your report.',
+  },
+  block: {
+    action: 'Block {{storeName}}',
+    title: 'Block {{storeName}}?',
+    message:
+      'You won’t see this store or follow it, and it can’t reply to your requests or send you bills. Your past bills stay. You can unblock it in Profile.',
+    confirm: 'Block store',
+    blocked: '{{storeName}} is blocked',
+    doneTitle: 'You blocked this store',
+    doneMessage: 'It stays out of your feeds, and can’t reply to you or send you bills.',
+    unblock: 'Unblock',
+    unblockStore: 'Unblock {{storeName}}',
+    unblocked: 'Store unblocked',
+    listTitle: 'Blocked stores',
+    listMessage: 'These stores stay out of your feeds, and can’t reply to you or send you bills.',
+    emptyTitle: 'No blocked stores',
+    emptyMessage: 'To block a store, tap ⋯ on its page, on one of its replies or on a bill.',
+  },
+  queue: {
+    title: 'Moderation queue',
+    filters: { open: 'Open', resolved: 'Resolved' },
+    emptyTitles: { open: 'No open reports', resolved: 'Nothing resolved yet' },
+    emptyMessages: {
+      open: 'New reports appear here. Pull down to check again.',
+      resolved: 'Reports that you hide or dismiss appear here, where you can change the decision.',
+    },
+    refusedTitle: 'For moderators only',
+    refusedMessage: 'If you’ve just been made a moderator, sign out and sign in again.',
+    reasonCount: '{{reason}} · {{value}}',
+    statuses: {
+      hidden: 'Hidden',
+      restored: 'Restored',
+      dismissed: 'Dismissed',
+      deleted: 'Deleted by its owner',
+    },
+    hiddenAs: 'Hidden as {{reason}}',
+    view: 'View',
+    actions: { hide: 'Hide', restore: 'Restore', dismiss: 'Dismiss' },
+    hideTitle: 'Hide from everyone?',
+    hideMessage: 'Whoever posted it sees the reason you choose, and can’t undo it.',
+    hideStoreMessage:
+      'Everything this store has posted is hidden too, and it can’t reply or send bills. Its owner sees the reason you choose.',
+    hideConfirm: 'Hide from everyone',
+    results: {
+      hidden: 'Hidden from everyone',
+      restored: 'Visible again',
+      dismissed: 'Reports dismissed',
+      deleted: 'Its owner had already deleted it',
+    },
+  },
+};
 
-export const moderationRefusals = {};
+export const moderationRefusals = {
+  report_own_content: 'You can’t report your own store or its posts.',
+  block_own_store: 'You can’t block your own store.',
+  block_limit_reached: 'You can block up to {{count}} stores. Unblock one in Profile first.',
+  store_blocked: 'You’ve blocked this store. Unblock it in Profile to follow it.',
+  moderator_required: 'Only moderators can do this.',
+  report_missing: 'This report no longer exists.',
+  report_already_resolved: 'Another moderator has already decided this one.',
+  resolve_own_content: 'This is your own, so another moderator has to decide.',
+};
