@@ -272,6 +272,20 @@ service cloud.firestore {
         && request.resource.data.isRead == true;
     }
 
+    // Moderation
+
+    function isModerator() {
+      return request.auth.token.moderator == true;
+    }
+
+    match /reports/{reportId} {
+      allow read: if isModerator() || isUser(resource.data.userId);
+    }
+
+    match /moderationCases/{caseId} {
+      allow read: if isModerator();
+    }
+
     // Bills
 
     match /bills/{billId} {

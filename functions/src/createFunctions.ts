@@ -3,6 +3,7 @@ import { followFunctions } from './follows';
 import { createInsightFunctions } from './insights';
 import { listingFunctions } from './listings';
 import { createMediaFunctions } from './media';
+import { moderationFunctions } from './moderation';
 import { reactionFunctions } from './reactions';
 import { requirementFunctions } from './requirements';
 import { createSearchFunctions } from './search';
@@ -22,6 +23,7 @@ export function createFunctions(services: ServerServices): Record<string, unknow
     ...createSearchFunctions(services),
     ...followFunctions,
     ...reactionFunctions,
+    ...moderationFunctions,
     ...requirementFunctions,
   };
 }

@@ -28,6 +28,9 @@ export async function setFollow(
     const user = parseDocument(await transaction.get(userReference), userSchema);
     if (!user) throw new RefusalError('profile_missing', 'setFollow requires a profile');
     if (user.followedStoreIds.includes(storeId) === isFollowing) return 0;
+    if (isFollowing && user.blockedStoreIds.includes(storeId)) {
+      throw new RefusalError('store_blocked', `blockedStoreIds contains storeId ${storeId}`);
+    }
 
     const followedStoreIds = applyFollow(user.followedStoreIds, storeId, isFollowing);
     if (isFollowing && followedStoreIds.length > MAX_FOLLOWED_STORE_COUNT) {
