@@ -1,0 +1,1 @@
+export { RetryReelScreen as default } from '@/components/screens/reels/owner/ReelEditorScreens';

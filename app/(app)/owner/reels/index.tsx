@@ -1,0 +1,1 @@
+export { OwnReelsScreen as default } from '@/components/screens/reels/owner/OwnReelsScreen';

@@ -1,0 +1,1 @@
+export { NewReelScreen as default } from '@/components/screens/reels/owner/ReelEditorScreens';
