@@ -1,0 +1,148 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Page } from 'playwright-core';
+
+import { CITY_CENTER } from '@/dev/seed/city';
+import { SAMPLE_REEL_PATH } from '@/dev/seed/sampleReels';
+import { writeDocuments } from '@/dev/seed/writeDocuments';
+import type { Reel } from '@/domain/reels/reel';
+import { buildReel } from '@/tests/support/builders/reel';
+import { buildStore } from '@/tests/support/builders/store';
+import { buildVideo } from '@/tests/support/videoFiles';
+
+import type { Scenarios } from '../scenario';
+
+const OWN_REELS: Partial<Reel>[] = [
+  { caption: 'Out of the oven at eight', likeCount: 24 },
+  { caption: 'A tour of the new kitchen', status: 'failed', failureReason: 'reel_too_long' },
+  { caption: 'The best in the world', moderationStatus: 'hidden', moderationReason: 'misleading' },
+];
+
+function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).first().click();
+}
+
+/** Scrolls past the last page if `index` is too large. */
+async function swipeTo(page: Page, index: number): Promise<void> {
+  await page
+    .getByLabel(/Swipe up/)
+    .last()
+    .evaluate((pager, pageIndex) => {
+      pager.scrollTop = pageIndex * pager.clientHeight;
+    }, index);
+}
+
+async function chooseVideo(page: Page, durationSeconds: number): Promise<void> {
+  const buffer = Buffer.from(await buildVideo(durationSeconds));
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressButton(page, 'Choose video'),
+  ]);
+  await chooser.setFiles({ name: 'clip.mp4', mimeType: 'video/mp4', buffer });
+}
+
+const scenarios: Scenarios = {
+  async feed({ page, openApp, navigateTo, waitForText, captureScreen, setOnline }) {
+    await openApp('/reels', 'shopper');
+    await waitForText('Strawberry shortcake just came out');
+    await page.waitForFunction(() => (document.querySelector('video')?.currentTime ?? 0) > 0);
+    await captureScreen('feed');
+
+    await pressButton(page, 'Pause');
+    await page.getByRole('button', { name: 'Play', exact: true }).waitFor();
+    await captureScreen('paused');
+
+    await pressButton(page, 'Share');
+    await waitForText('Share link');
+    await captureScreen('share');
+    await page.mouse.click(10, 10);
+
+    await swipeTo(page, 100);
+    await waitForText('That’s every reel within');
+    await captureScreen('end');
+
+    await navigateTo('/store/crumbAndCrust');
+    await page.getByRole('radio', { name: /Reels/ }).click();
+    await page.getByRole('button', { name: /Three days/ }).scrollIntoViewIfNeeded();
+    await captureScreen('store-tab');
+
+    await pressButton(page, /Three days/);
+    await waitForText('Buy 1 get 1 · On all croissants');
+    await captureScreen('store-player');
+
+    await page.evaluate(() => localStorage.setItem('connection', 'cellular'));
+    await navigateTo('/');
+    await navigateTo('/reel/sampleReel8');
+    await waitForText('Tap to play');
+    await captureScreen('mobile-data');
+
+    await setOnline(false);
+    await pressButton(page, 'Play');
+    await waitForText('This video didn’t load');
+    await captureScreen('video-failed');
+
+    await setOnline(true);
+    await navigateTo('/reel/missing');
+    await waitForText('The store has removed this reel');
+    await captureScreen('unavailable');
+  },
+
+  async noReels({ page, createUser, openApp, waitForText, captureScreen, stallBackend }) {
+    await openApp('/reels', await createUser({ homeLat: CITY_CENTER.lat + 2 }));
+    await waitForText('No reels within');
+    await captureScreen('empty');
+
+    await stallBackend();
+    await pressButton(page, 'Refresh reels');
+    await captureScreen('loading');
+
+    await waitForText('That didn’t');
+    await captureScreen('error');
+  },
+
+  async owner({ page, firestore, createUser, openApp, waitForText, captureScreen, ...preview }) {
+    const storeId = randomUUID();
+    const owner = await createUser({ storeId });
+    const store = buildStore({ id: storeId, ownerId: owner.id, status: 'hidden' });
+    await writeDocuments(firestore, 'stores', [store]);
+    await openApp('/owner/reels', owner);
+    await waitForText('A short video of a product');
+    await captureScreen('owner-empty');
+
+    const thumbUrl = `${SAMPLE_REEL_PATH}/croissant.jpg`;
+    const reels = OWN_REELS.map((fields) =>
+      buildReel({ id: randomUUID(), storeId, thumbUrl, ...fields }),
+    );
+    await writeDocuments(firestore, 'reels', reels);
+    await pressButton(page, 'New reel');
+    await chooseVideo(page, 61);
+    await waitForText('61 seconds long');
+    await captureScreen('editor-too-long');
+
+    await chooseVideo(page, 12);
+    await waitForText('12 s');
+    await page.getByLabel('Caption').fill('Strawberry shortcake just came out.');
+    await page.getByRole('radio', { name: 'A product' }).click();
+    await captureScreen('editor');
+
+    await preview.stallBackend(['functions']);
+    await pressButton(page, 'Post reel');
+    await waitForText('Processing');
+    await page.getByRole('alert', { name: /Uploading your reel/ }).waitFor({ state: 'hidden' });
+    await captureScreen('owner-list');
+
+    await pressButton(page, 'Retry');
+    await waitForText('Your caption is kept');
+    await captureScreen('editor-retry');
+  },
+
+  async link({ page, openApp, waitForText, captureScreen }) {
+    await openApp('/owner/reels/new', 'owner');
+    await page.getByRole('radio', { name: 'A product' }).click();
+    await pressButton(page, 'Link a product');
+    await waitForText('Sourdough loaf');
+    await captureScreen('editor-link');
+  },
+};
+
+export default scenarios;
