@@ -205,6 +205,39 @@ service cloud.firestore {
         && isValidOffer(request.resource.data);
     }
 
+    // An owner's write never gives a reel a video: only confirmReel makes one live.
+    function isValidReel(reel) {
+      return reel.videoUrl == null
+        && isOptionalMediaUrl(reel.thumbUrl)
+        && isText(reel.caption, 0, 200)
+        && reel.kind in ['product', 'offer', 'update']
+        && (reel.linkedListingId == null
+          || reel.linkedListingId.matches('(product|offer)_[A-Za-z0-9]{1,64}'))
+        && (reel.get('failureReason', null) == null || reel.failureReason.matches('[a-z_]{1,40}'));
+    }
+
+    function isReelStatusChange(before, after) {
+      return (before.status in ['processing', 'failed'] && after.status in ['processing', 'failed'])
+        || (after.status == 'removed' && after.thumbUrl == null);
+    }
+
+    match /reels/{reelId} {
+      allow get: if resource.data.status == 'live' && isContentVisible(resource.data);
+      allow read: if isStoreOwner(resource.data.storeId);
+      allow create: if isOwnerWrite(request.resource.data)
+        && hasOnlyFields(['storeId', 'videoUrl', 'thumbUrl', 'caption', 'kind', 'linkedListingId',
+          'likeCount', 'status', 'failureReason', 'moderationStatus', 'moderationReason',
+          'createdAt', 'updatedAt'])
+        && isNewContent(reelId, request.resource.data)
+        && request.resource.data.status == 'processing'
+        && isValidReel(request.resource.data);
+      allow update: if isOwnerWrite(request.resource.data)
+        && changesOnly(['videoUrl', 'thumbUrl', 'caption', 'kind', 'linkedListingId', 'status',
+          'failureReason', 'updatedAt'])
+        && isReelStatusChange(resource.data, request.resource.data)
+        && isValidReel(request.resource.data);
+    }
+
     match /listings/{listingId} {
       allow read: if isSignedIn();
     }

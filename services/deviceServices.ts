@@ -4,10 +4,15 @@ import { readLocalitiesAsset } from './localities/readLocalitiesAsset';
 import { NativeMapView } from './map/NativeMapView';
 import { DateTimePicker } from './dateTimePicker/DateTimePicker';
 import { files } from './files/files';
+import { NativeVerticalPager } from './pager/NativeVerticalPager';
 import { pdfPrinter } from './pdf/pdfPrinter';
 import { photoPicker } from './photoPicker/photoPicker';
 import type { DeviceServices } from './services';
 import { deviceSharing } from './sharing/deviceSharing';
+import { NativeVideoPlayer } from './video/NativeVideoPlayer';
+import { setVideoAudioMode } from './video/setVideoAudioMode';
+import { videoPicker } from './video/videoPicker';
+import { watchWifi } from './video/watchWifi';
 
 export const deviceServices: DeviceServices = {
   deviceLocation,
@@ -19,4 +24,9 @@ export const deviceServices: DeviceServices = {
   pdfPrinter,
   photoPicker,
   sharing: deviceSharing,
+  VerticalPager: NativeVerticalPager,
+  VideoPlayer: NativeVideoPlayer,
+  videoPicker,
+  setVideoAudioMode,
+  watchWifi,
 };

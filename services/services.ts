@@ -8,9 +8,11 @@ import type { Files } from './files/types';
 import type { GoogleSignIn } from './googleSignIn/types';
 import type { MapViewProps } from './map/types';
 import type { MediaStore } from './media/types';
+import type { VerticalPagerProps } from './pager/types';
 import type { PdfPrinter } from './pdf/types';
 import type { PhotoPicker } from './photoPicker/types';
 import type { Sharing } from './sharing/types';
+import type { VideoPicker, VideoPlayerProps, WifiWatcher } from './video/types';
 
 /** Parts whose libraries run only on a phone. */
 export interface DeviceServices {
@@ -24,6 +26,11 @@ export interface DeviceServices {
   pdfPrinter: PdfPrinter;
   photoPicker: PhotoPicker;
   sharing: Sharing;
+  VerticalPager: ComponentType<VerticalPagerProps>;
+  VideoPlayer: ComponentType<VideoPlayerProps>;
+  videoPicker: VideoPicker;
+  setVideoAudioMode: () => Promise<void>;
+  watchWifi: WifiWatcher;
 }
 
 /** What an entry point supplies to the app. */

@@ -1,4 +1,5 @@
 import { Tabs } from 'expo-router/js-tabs';
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import Compass from 'lucide-react-native/icons/compass';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
@@ -20,6 +21,7 @@ export function TabsLayout(): ReactElement {
 
   const tabs: Tab[] = [
     { routeName: 'index', label: t('tabs.discover'), icon: Compass },
+    { routeName: 'reels', label: t('tabs.reels'), icon: Clapperboard, isDark: true },
     { routeName: 'search', label: t('tabs.search'), icon: Search },
     {
       routeName: 'requests',

@@ -5,14 +5,14 @@ import {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { createContext, type ReactElement, type ReactNode, useEffect, useRef } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PAGE_MARGIN } from '@/constants/theme';
 import { useHardwareBack } from '@/hooks/core/useHardwareBack';
 
 import { Text } from './Text';
-import { useThemeColors } from './ThemeScope';
+import { ThemeScope, useScopeScheme, useThemeColors } from './ThemeScope';
 
 export const IsInSheetContext = createContext(false);
 
@@ -29,6 +29,8 @@ interface SheetProps {
 /** A bottom sheet that is open for as long as it is mounted: `{isOpen && <Sheet … />}`. */
 export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const colors = useThemeColors();
+  // The content renders in a portal, outside the scope in which the sheet was opened.
+  const scheme = useScopeScheme();
   const { top, bottom } = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
 
@@ -56,7 +58,8 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
       handleIndicatorStyle={{ backgroundColor: colors.muted }}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
+        <ThemeScope
+          scheme={scheme}
           aria-modal
           className="gap-4 px-4 pt-1"
           style={{ paddingBottom: bottom + PAGE_MARGIN }}
@@ -65,7 +68,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
             {title}
           </Text>
           <IsInSheetContext value>{children}</IsInSheetContext>
-        </View>
+        </ThemeScope>
       </BottomSheetScrollView>
     </BottomSheetModal>
   );

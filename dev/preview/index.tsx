@@ -6,6 +6,7 @@ import { browserLocalPersistence, signInWithCredential } from 'firebase/auth';
 import { TextInput } from 'react-native';
 
 import { photoPicker } from '@/services/photoPicker/photoPicker';
+import { NativeVideoPlayer } from '@/services/video/NativeVideoPlayer';
 
 import { DevApplication } from '../DevApplication';
 import { createEmulatorBackend } from '../emulatorBackend';
@@ -14,6 +15,7 @@ import { createStandInServices } from '../standIns/createStandInServices';
 import { testLoginSignIn } from '../testLoginPicker/testLoginSignIn';
 import { createTestCredential } from '../testLogins';
 import { browserFiles } from './browserFiles';
+import { browserVideoPicker, watchBrowserWifi } from './browserVideo';
 import type { PreviewOptions } from './previewWindow';
 
 // Inputs in a bottom sheet call this on blur, and react-native-web has only its former name.
@@ -28,6 +30,9 @@ async function startPreview({ ports, account }: PreviewOptions): Promise<void> {
     ...createStandInServices(),
     files: browserFiles,
     photoPicker,
+    VideoPlayer: NativeVideoPlayer,
+    videoPicker: browserVideoPicker,
+    watchWifi: watchBrowserWifi,
     backend,
     googleSignIn: testLoginSignIn,
   };

@@ -6,6 +6,7 @@ import { seedBills } from './bills';
 import { seedCsvStores } from './csvStores';
 import { seedEngagement } from './engagement';
 import { seedListings } from './listings';
+import { seedReels } from './reels';
 import { seedRequirements } from './requirements';
 import { seedSampleCity } from './sampleCity';
 
@@ -18,6 +19,7 @@ export interface SeedOptions {
 async function seedSampleData(context: ServerContext): Promise<void> {
   const city = await seedSampleCity(context);
   await seedBills(context, city);
+  await seedReels(context, city);
   await seedEngagement(context, city);
   await seedRequirements(context, city);
 }

@@ -1,5 +1,6 @@
 import { deviceLocation } from '@/services/deviceLocation/deviceLocation';
 import type { Services } from '@/services/services';
+import { watchWifi } from '@/services/video/watchWifi';
 
 import { codeScannerStandIn } from './codeScannerStandIn';
 import { fetchLocalitiesAsset } from './fetchLocalitiesAsset';
@@ -10,6 +11,8 @@ import { createMemoryMediaStore } from './memoryMediaStore';
 import { pdfPrinterStandIn } from './pdfPrinterStandIn';
 import { photoPickerStandIn } from './photoPickerStandIn';
 import { sharingStandIn } from './sharingStandIn';
+import { VerticalPagerStandIn } from './VerticalPagerStandIn';
+import { videoPickerStandIn, VideoPlayerStandIn } from './videoStandIns';
 
 type StandInServices = Omit<Services, 'backend' | 'googleSignIn'>;
 
@@ -25,6 +28,11 @@ export function createStandInServices(): StandInServices {
     files: filesStandIn,
     pdfPrinter: pdfPrinterStandIn,
     photoPicker: photoPickerStandIn,
+    VerticalPager: VerticalPagerStandIn,
+    VideoPlayer: VideoPlayerStandIn,
+    videoPicker: videoPickerStandIn,
+    setVideoAudioMode: () => Promise.resolve(),
+    watchWifi,
     mediaStore: createMemoryMediaStore(),
   };
 }

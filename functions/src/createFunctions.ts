@@ -5,6 +5,7 @@ import { listingFunctions } from './listings';
 import { createMediaFunctions } from './media';
 import { moderationFunctions } from './moderation';
 import { reactionFunctions } from './reactions';
+import { createReelFunctions } from './reels';
 import { requirementFunctions } from './requirements';
 import { createSearchFunctions } from './search';
 import type { ServerServices } from './serverServices';
@@ -23,6 +24,7 @@ export function createFunctions(services: ServerServices): Record<string, unknow
     ...createSearchFunctions(services),
     ...followFunctions,
     ...reactionFunctions,
+    ...createReelFunctions(services.inspectVideo),
     ...moderationFunctions,
     ...requirementFunctions,
   };

@@ -1,5 +1,6 @@
 import type { LanguageModel } from './languageModel/languageModel';
 import type { ObjectStorage } from './media/objectStorage';
+import type { VideoInspector } from './reels/videoInspector';
 
 /** What an entry point supplies to the functions. */
 export interface ServerServices {
@@ -7,4 +8,5 @@ export interface ServerServices {
   languageModel: LanguageModel | null;
   /** `null` when the app's `MediaStore` does not use the server. */
   objectStorage: ObjectStorage | null;
+  inspectVideo: VideoInspector;
 }

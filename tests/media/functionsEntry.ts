@@ -1,4 +1,11 @@
 import { createMediaFunctions } from '@/functions/src/media';
 import { createS3ObjectStorage } from '@/functions/src/media/s3ObjectStorage';
+import { createReelFunctions } from '@/functions/src/reels';
+import { createVideoInspector } from '@/functions/src/reels/videoInspector';
 
-export = createMediaFunctions(createS3ObjectStorage(process.env));
+const storage = createS3ObjectStorage(process.env);
+
+export = {
+  ...createMediaFunctions(storage),
+  ...createReelFunctions(createVideoInspector(storage)),
+};

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { BilledTodayTile } from '@/components/bills/BilledTodayTile';
 import { CreateBillButton } from '@/components/bills/CreateBillButton';
 import { IssuedBillsRow } from '@/components/bills/IssuedBillsRow';
+import { ReelsRow } from '@/components/reels/ReelsRow';
 import { InboxPreview } from '@/components/requirements/InboxPreview';
 import { InboxRow } from '@/components/requirements/InboxRow';
 import { ReplyRateTile } from '@/components/requirements/ReplyRateTile';
@@ -48,6 +49,7 @@ function MyStoreHome(): ReactElement {
           <InboxRow />
           <ProductsRow />
           <OffersRow />
+          <ReelsRow />
           <IssuedBillsRow />
           <ListRow
             label={t('stores.home.storeProfile')}

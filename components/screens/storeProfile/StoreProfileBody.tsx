@@ -15,6 +15,7 @@ import { StoreOverview } from './StoreOverview';
 import { StoreTopBar } from './StoreTopBar';
 import { useOfferTab } from './useOfferTab';
 import { useProductTab } from './useProductTab';
+import { useReelTab } from './useReelTab';
 
 /** The scroll offset at which the cover has passed under the top bar. */
 const COVER_SCROLL_OFFSET = 130;
@@ -29,7 +30,7 @@ export function StoreProfileBody({ store, storeQuery }: StoreProfileBodyProps): 
   const refreshListings = useRefreshStoreListings(store.id);
   const [isPastCover, setIsPastCover] = useState(false);
   const [tabIndex, setTabIndex] = useState(0);
-  const tabs = [useProductTab(store.id), useOfferTab(store.id)] as const;
+  const tabs = [useProductTab(store.id), useOfferTab(store.id), useReelTab(store.id)] as const;
   const tab = tabs[tabIndex] ?? tabs[0];
   const tabOptions = tabs.map(({ label, count }, index) => ({
     value: index,
