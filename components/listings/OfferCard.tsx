@@ -62,7 +62,7 @@ export function OfferCard({ listing, now, distanceKm, className }: OfferCardProp
           url={listing.imageUrl}
           category={listing.category}
           iconSize={44}
-          className="h-24 w-24"
+          className="-my-1.5 -mr-1.5 h-28 w-28"
         />
       </ThemeScope>
     </Touchable>

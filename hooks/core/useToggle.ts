@@ -61,6 +61,12 @@ interface CountedToggleOptions extends Omit<ToggleOptions, 'sendState'> {
   sendState: (isActive: boolean) => Promise<number>;
 }
 
+/** The count that the last request returned, and the `loadedCount` that it supersedes. */
+interface CountResult {
+  count: number;
+  replacedCount: number;
+}
+
 /** A toggle with a count that includes the user's change, until a newer `loadedCount` arrives. */
 export function useCountedToggle({
   loadedCount,
@@ -68,17 +74,19 @@ export function useCountedToggle({
   ...options
 }: CountedToggleOptions): CountedToggle {
   const queryClient = useQueryClient();
-  const countKey = [...options.key, 'count', loadedCount];
-  const { data: confirmedCount = loadedCount } = useQuery<number>({
+  const countKey = [...options.key, 'count'];
+  const { data: lastResult } = useQuery<CountResult>({
     queryKey: countKey,
     queryFn: skipToken,
   });
   const toggle = useToggle({
     ...options,
     async sendState(isActive) {
-      queryClient.setQueryData(countKey, await sendState(isActive));
+      const count = await sendState(isActive);
+      queryClient.setQueryData<CountResult>(countKey, { count, replacedCount: loadedCount });
     },
   });
+  const confirmedCount = lastResult?.replacedCount === loadedCount ? lastResult.count : loadedCount;
   const pendingChange = Number(toggle.isActive) - Number(options.isConfirmedActive);
   return { ...toggle, count: Math.max(0, confirmedCount + pendingChange) };
 }
