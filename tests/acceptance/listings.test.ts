@@ -1,0 +1,211 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen } from '@testing-library/react-native';
+import type * as Linking from 'expo-linking';
+
+import { setReaction } from '@/api/reactions/reactions';
+import { getListingId, type ListingType } from '@/domain/listings/listing';
+import type { Offer } from '@/domain/offers/offer';
+import type { Store } from '@/domain/stores/store';
+import { MINUTE_MS } from '@/domain/time/durations';
+import { getAdminFirestore } from '@/tests/support/adminSdk';
+import { buildOffer } from '@/tests/support/builders/offer';
+import { buildProduct } from '@/tests/support/builders/product';
+import { registerCleanup } from '@/tests/support/cleanups';
+import { writeDocument } from '@/tests/support/documents';
+import { pressButton } from '@/tests/support/interactions';
+import { setNetworkType } from '@/tests/support/mocks/network';
+import { createFixedGoogleSignIn, renderApp } from '@/tests/support/renderApp';
+import { moveNorth } from '@/tests/support/testLocations';
+import { createTestStoreOwner, createTestUser, type TestUser } from '@/tests/support/testUsers';
+import { waitUntil } from '@/tests/support/waitUntil';
+
+let store: Store;
+let shopper: TestUser;
+
+/** The store's product and offer have the store's ID. */
+async function waitForListing(type: ListingType, shouldExist = true): Promise<void> {
+  const reference = getAdminFirestore().collection('listings').doc(getListingId(type, store.id));
+  await waitUntil(async () => expect((await reference.get()).exists).toBe(shouldExist));
+}
+
+async function publishProduct(): Promise<void> {
+  const product = buildProduct({ id: store.id, storeId: store.id });
+  await writeDocument(getAdminFirestore(), 'products', product);
+  await waitForListing('product');
+}
+
+async function publishOffer(overrides: Partial<Offer>): Promise<void> {
+  const offer = buildOffer({ id: store.id, storeId: store.id, ...overrides });
+  await writeDocument(getAdminFirestore(), 'offers', offer);
+  await waitForListing('offer');
+}
+
+async function saveItem(type: ListingType): Promise<void> {
+  await setReaction(shopper.backend, 'save', { type, sourceId: store.id }, true);
+}
+
+/**
+ * Lets the test move the clock forward while it otherwise keeps running. `findBy…` would then
+ * fast-forward it too, so these tests wait with `waitUntil`.
+ */
+function installAdjustableClock(): void {
+  jest.useFakeTimers({
+    advanceTimers: true,
+    doNotFake: [
+      'nextTick',
+      'queueMicrotask',
+      'setImmediate',
+      'clearImmediate',
+      'performance',
+      'hrtime',
+    ],
+  });
+  registerCleanup(async () => void jest.useRealTimers());
+}
+
+async function pressWhenShown(name: string): Promise<void> {
+  fireEvent.press(await waitUntil(() => screen.getByRole('button', { name })));
+}
+
+beforeEach(async () => {
+  const owner = await createTestStoreOwner();
+  store = owner.store;
+  shopper = await createTestUser({ location: moveNorth(owner.location, 1) });
+});
+
+describe('offers', () => {
+  it('check 3, offer expiry: an offer whose endsAt is one minute from now is gone from Discover after it passes, and shows as expired in Saved', async () => {
+    installAdjustableClock();
+    await publishOffer({ discountText: 'Half price', endsAt: Date.now() + MINUTE_MS });
+    await saveItem('offer');
+    await renderApp({ signedInAs: shopper });
+    // Once in the offers strip, and once as the store card's badge.
+    await waitUntil(() => expect(screen.queryAllByText('Half price').length).toBe(2));
+
+    jest.advanceTimersByTime(MINUTE_MS);
+
+    await waitUntil(() => expect(screen.queryAllByText('Half price').length).toBe(0));
+    await pressWhenShown('Profile');
+    await pressWhenShown('Saved');
+    await waitUntil(() => screen.getByRole('button', { name: /^Half price .* Expired$/ }));
+  });
+
+  it('shows a scheduled offer on Discover when it starts', async () => {
+    installAdjustableClock();
+    await publishOffer({ discountText: 'Half price', startsAt: Date.now() + 10 * MINUTE_MS });
+    await renderApp({ signedInAs: shopper });
+    await waitUntil(() => {
+      expect(screen.getByText('Corner Bakery')).toBeOnTheScreen();
+      expect(screen.queryByText(/^Offers/)).not.toBeOnTheScreen();
+    });
+
+    jest.advanceTimersByTime(10 * MINUTE_MS);
+
+    await waitUntil(() => screen.getByRole('button', { name: /^Half price/ }));
+  });
+});
+
+describe('following', () => {
+  it("brings the store's products to Discover", async () => {
+    await publishProduct();
+    await renderApp({ signedInAs: shopper, path: `/store/${store.id}` });
+
+    await pressButton('Follow');
+    await screen.findByText(/1 follower/);
+    await pressButton('Back');
+
+    expect(await screen.findByText(/From stores/)).toBeOnTheScreen();
+    expect(await screen.findByText('Sourdough loaf')).toBeOnTheScreen();
+  });
+});
+
+describe('product detail', () => {
+  it('stores a like', async () => {
+    await publishProduct();
+    await renderApp({ signedInAs: shopper, path: `/product/${store.id}` });
+
+    await pressButton('Like');
+
+    await screen.findByRole('button', { name: 'Like, 1 like', selected: true });
+    const product = getAdminFirestore().doc(`products/${store.id}`);
+    await waitUntil(async () => expect((await product.get()).get('likeCount')).toBe(1));
+  });
+});
+
+describe('a shared link', () => {
+  function renderSignedOut(path: string): Promise<unknown> {
+    const googleSignIn = createFixedGoogleSignIn(shopper.googleAccount);
+    return renderApp({ path, services: { googleSignIn } });
+  }
+
+  beforeEach(publishProduct);
+
+  it('names the product and its store', async () => {
+    const sharing = { shareText: jest.fn(() => Promise.resolve()), shareViewImage: jest.fn() };
+    await renderApp({ signedInAs: shopper, path: `/product/${store.id}`, services: { sharing } });
+
+    await pressButton('Share');
+    await pressButton('Share link');
+
+    const message = expect.stringMatching(
+      `^Sourdough loaf at Corner Bakery .*://product/${store.id}$`,
+    );
+    await waitUntil(() => expect(sharing.shareText).toHaveBeenCalledWith(message));
+  });
+
+  it('opens its screen after sign-in when it launches the app', async () => {
+    await renderSignedOut(`/product/${store.id}`);
+
+    await pressButton('Continue with Google');
+
+    expect(await screen.findByRole('heading', { name: 'Sourdough loaf' })).toBeOnTheScreen();
+  });
+
+  it('opens its screen after sign-in when it arrives at the sign-in screen', async () => {
+    const addListener = jest.spyOn(
+      jest.requireMock<typeof Linking>('expo-linking'),
+      'addEventListener',
+    );
+    await renderSignedOut('/');
+    await screen.findByText('Continue with Google');
+    expect(addListener).toHaveBeenCalled();
+
+    const event = { url: `shopstroll://product/${store.id}` };
+    await Promise.all(addListener.mock.calls.map(([, listener]) => listener(event)));
+    await pressButton('Continue with Google');
+
+    expect(await screen.findByRole('heading', { name: 'Sourdough loaf' })).toBeOnTheScreen();
+  });
+});
+
+describe('Saved', () => {
+  beforeEach(async () => {
+    await publishProduct();
+    await saveItem('product');
+  });
+
+  it("lets the user remove a hidden store's product, which is no longer available", async () => {
+    await getAdminFirestore().doc(`stores/${store.id}`).update({ status: 'hidden' });
+    await waitForListing('product', false);
+    await renderApp({ signedInAs: shopper, path: '/saved' });
+    await screen.findByText('No longer available');
+
+    await pressButton('Remove');
+
+    expect(await screen.findByText(/Nothing saved/)).toBeOnTheScreen();
+  });
+
+  it('shows its items after a restart without a network', async () => {
+    const { restartApp } = await renderApp({ signedInAs: shopper, path: '/saved' });
+    await waitUntil(async () => {
+      const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+      expect(entries.join()).toContain('Sourdough loaf');
+    });
+    setNetworkType('NONE');
+
+    await restartApp('/saved');
+
+    expect(await screen.findByText('Sourdough loaf')).toBeOnTheScreen();
+    expect(await screen.findByText('Offline')).toBeOnTheScreen();
+  });
+});
