@@ -4,11 +4,17 @@ import type { ReactElement } from 'react';
 import { NameScreen } from '@/components/screens/session/NameScreen';
 import { ProfileLoadingScreen } from '@/components/screens/session/ProfileLoadingScreen';
 import { SignInScreen } from '@/components/screens/session/SignInScreen';
+import { useOpenPendingLink, useRecordPendingLink } from '@/hooks/listings/usePendingLink';
 import { useSession } from '@/hooks/session/useAuth';
 import { ProfileProvider, useProfileQuery } from '@/hooks/users/useProfile';
 
 import { AppStack } from './AppStack';
 import { LocationGate } from './LocationGate';
+
+function SignedInStack(): ReactElement {
+  useOpenPendingLink();
+  return <AppStack />;
+}
 
 interface ProfileGateProps {
   userId: string;
@@ -24,7 +30,7 @@ function ProfileGate({ userId, suggestedName }: ProfileGateProps): ReactElement 
     <ProfileProvider value={query.data}>
       <BottomSheetModalProvider>
         <LocationGate>
-          <AppStack />
+          <SignedInStack />
         </LocationGate>
       </BottomSheetModalProvider>
     </ProfileProvider>
@@ -37,6 +43,7 @@ function ProfileGate({ userId, suggestedName }: ProfileGateProps): ReactElement 
  */
 export function SessionGate(): ReactElement {
   const session = useSession();
+  useRecordPendingLink();
   if (session.status !== 'signedIn') return <SignInScreen />;
   return <ProfileGate userId={session.userId} suggestedName={session.suggestedName} />;
 }
