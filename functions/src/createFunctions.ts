@@ -1,3 +1,4 @@
+import { createAccountFunctions } from './account';
 import { billFunctions } from './bills';
 import { followFunctions } from './follows';
 import { createInsightFunctions } from './insights';
@@ -16,6 +17,7 @@ import { userFunctions } from './users';
 export function createFunctions(services: ServerServices): Record<string, unknown> {
   return {
     ...userFunctions,
+    ...createAccountFunctions(services),
     ...storeFunctions,
     ...billFunctions,
     ...createInsightFunctions(services),

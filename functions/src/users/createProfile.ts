@@ -2,6 +2,7 @@ import { convertToDocumentData, parseDocument } from '@/domain/documents/convers
 import { RefusalError } from '@/domain/refusal';
 import { buildNewUser, type User, userSchema } from '@/domain/users/user';
 
+import { getDeletionJobReference } from '../account/deletionJob';
 import type { SignedInContext } from '../platform/callable';
 import { reserveBillCode } from './billCodes';
 
@@ -19,6 +20,9 @@ export async function createProfile(
   return firestore.runTransaction(async (transaction) => {
     const existingUser = parseDocument(await transaction.get(reference), userSchema);
     if (existingUser) return existingUser;
+    if ((await transaction.get(getDeletionJobReference(firestore, userId))).exists) {
+      throw new RefusalError('signed_out', "The caller's account is being deleted");
+    }
 
     const billCode = await reserveBillCode(firestore, transaction, userId);
     const user = buildNewUser({ id: userId, displayName, billCode, createdAt: now });
