@@ -2,6 +2,7 @@ import {
   and,
   collection,
   limit,
+  orderBy,
   query,
   type QueryFilterConstraint,
   where,
@@ -36,7 +37,8 @@ export function createListingIndex(backend: Backend): ListingIndex {
   return {
     countListings(selector, ranges, maxCount) {
       const filter = and(...buildFilters(selector), buildRangeFilter(ranges));
-      return fetchCount(backend, query(listings, filter, limit(maxCount)));
+      // With the reader's order, a count needs no composite index of its own.
+      return fetchCount(backend, query(listings, filter, orderBy('geohash'), limit(maxCount)));
     },
     createReader: (selector) =>
       createRangeReader(

@@ -132,6 +132,12 @@ describe('matching', () => {
     expect(await findTitles(listings, 'deals')).toEqual(['Active']);
   });
 
+  it('finds only the offers on the named item by "shoe deals"', async () => {
+    const listings = ['Shoe week', 'Cake week'].map((title) => buildSearchableOffer(title));
+
+    expect(await findTitles(listings, 'shoe deals')).toEqual(['Shoe week']);
+  });
+
   it('leaves out a match just outside the radius', async () => {
     const listings = [
       buildSearchableProduct('Inside mug', {}, buildStoreAt(4.99)),

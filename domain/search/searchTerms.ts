@@ -5,7 +5,7 @@ const MAX_TERM_COUNT = 8;
 
 /** Numbers, single letters, units and words that qualify a search without naming its object. */
 const MODIFIER_PATTERN =
-  /^(?:\d+|[a-z]|size|inch(?:es)?|cm|mm|ft|kg|lbs?|ml|gb|pcs?|best|good|new|local|shops?|stores?|services?)$/;
+  /^(?:\d+|[a-z]|size|inch(?:es)?|cm|mm|ft|kg|lbs?|ml|gb|pcs?|best|good|new|local|shops?|stores?|services?|offers?|deals?|discounts?|sale)$/;
 /** In English, the noun that names the item precedes these words. */
 const PREPOSITION_PATTERN = /\s(?:for|with|without|by|in|to|from)\s.*/i;
 
