@@ -11,7 +11,7 @@ import {
 import type { Backend } from '@/services/backend/types';
 
 /** The most unread notifications that one listener or one write covers. */
-const UNREAD_LIMIT = 20;
+export const UNREAD_LIMIT = 20;
 
 /** Each group has its own listener, so that a busy inbox cannot crowd out a reply or a bill. */
 const GROUP_KINDS = {

@@ -25,7 +25,7 @@ export const requirements = {
   },
   form: {
     title: 'New requirement',
-    text: 'What do you need?',
+    text: 'What you need',
     textPlaceholder: 'Size, colour, budget, when you need it…',
     textHint: '{{length}}/{{maxLength}} · Stores never see your name or address.',
     category: 'Category',
@@ -61,7 +61,7 @@ export const requirements = {
     endedMessage: 'Post it again with more detail, or send it to other stores.',
     unreachedTitle: 'No stores *reached*',
     unreachedMessage:
-      'There are no stores in this category within {{radiusKm}} km. One that opens here while your request is active still gets it.',
+      'No store within {{radiusKm}} km is in this category. If one joins while your request is open, it still gets it.',
     storeUnreachedMessage: 'This store isn’t taking requests right now.',
     widen: 'Ask within {{radiusKm}} km',
     hiddenTitle: 'Hidden by a moderator',

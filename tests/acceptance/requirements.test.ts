@@ -63,7 +63,7 @@ it('6. Nearby requirement: only food stores within 5 km see it in their inbox', 
 
   await screen.findByText('No requests yet');
   await pressButton('Post requirement');
-  await fillField('What do you need?', TEXT);
+  await fillField('What you need', TEXT);
   await pressButton('Food');
   await pressButton('Post requirement');
 

@@ -34,7 +34,7 @@ export function RequestDetailBody({ requirement }: { requirement: Requirement })
       {replyCount > 0 && (
         <SectionHeader
           title={t('requirements.replyCount', { count: replyCount })}
-          className="flex-wrap"
+          className="flex-wrap content-center"
         >
           {replyCount > 1 && (
             <SegmentedControl

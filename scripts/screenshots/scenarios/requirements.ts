@@ -1,5 +1,6 @@
 import { writeDocuments } from '@/dev/seed/writeDocuments';
 import { MAX_ACTIVE_REQUIREMENT_COUNT } from '@/domain/requirements/requirement';
+import { DAY_MS } from '@/domain/time/durations';
 import { buildRequirement } from '@/tests/support/builders/requirement';
 
 import type { Preview, Scenarios } from '../scenario';
@@ -58,18 +59,29 @@ const scenarios: Scenarios = {
     await captureScreen('requests-empty');
 
     await pressButton(preview, 'Post requirement');
-    await waitForText('What do you need?');
+    await waitForText('What you need');
     await captureScreen('form');
 
-    await page.getByLabel('What do you need?').fill('Mangoes');
+    await page.getByLabel('What you need').fill('Mangoes');
     await pressButton(preview, 'Post requirement');
     await captureScreen('form-invalid');
 
-    await page.getByLabel('What do you need?').fill('A crate of ripe mangoes');
+    await page.getByLabel('What you need').fill('A crate of ripe mangoes');
     await pressButton(preview, 'Food');
     await pressButton(preview, 'Post requirement');
     await waitForText('Ask within 10 km');
     await captureScreen('request-unreached');
+
+    await pressButton(preview, 'Close request');
+    await pressButton(preview, 'Yes, close it');
+    await pressButton(preview, 'Post again');
+    await waitForText('What you need');
+    await captureScreen('form-repost');
+
+    await page.getByLabel('What you need').fill('Two crates of ripe mangoes');
+    await pressButton(preview, 'Back');
+    await waitForText('Discard your changes?');
+    await captureScreen('form-discard');
   },
 
   async targetedForm(preview) {
@@ -103,6 +115,31 @@ const scenarios: Scenarios = {
     await captureScreen('form-limit');
   },
 
+  async longHistory({ page, firestore, openApp, createUser, waitForText, captureScreen }) {
+    const account = await createUser();
+    const requirements = Array.from({ length: 45 }, (_, index) =>
+      buildRequirement({
+        id: `history${index}`,
+        userId: account.id,
+        text: `A birthday cake with ${index + 1} candles`,
+        status: 'closed',
+        createdAt: Date.now() - index * DAY_MS,
+      }),
+    );
+    await writeDocuments(firestore, 'requirements', requirements);
+
+    await openApp('/requests', account);
+    await waitForText('A birthday cake');
+    await page.mouse.move(150, 400);
+    for (let index = 0; index < 100; index += 1) {
+      if (await page.getByText('with 45 candles').isVisible()) break;
+      await page.mouse.wheel(0, 1000);
+      await page.waitForTimeout(200);
+    }
+    await waitForText('with 45 candles');
+    await captureScreen('requests-last-page');
+  },
+
   async inbox(preview) {
     const { page, openApp, waitForText, captureScreen, setOnline } = preview;
     await openApp('/my-store', 'owner');
@@ -132,6 +169,19 @@ const scenarios: Scenarios = {
     await pressButton(preview, 'Edit reply');
     await waitForText('Save reply');
     await captureScreen('reply-edit');
+
+    await page.getByLabel('Price in INR').fill('450');
+    await pressButton(preview, 'Save reply');
+    await waitForText('₹450');
+    await captureScreen('reply-updated');
+
+    await page.getByRole('radio', { name: 'To answer' }).click();
+    await pressButton(preview, 'Dismiss');
+    await page.getByRole('radio', { name: 'Dismissed' }).click();
+    await page.getByRole('button', { name: 'Move back to inbox' }).waitFor();
+    await captureScreen('inbox-dismissed');
+    await pressButton(preview, 'Move back to inbox');
+    await waitForText('in case you change your mind');
   },
 
   async replyForm(preview) {
