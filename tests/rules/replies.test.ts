@@ -35,7 +35,7 @@ const { getUserFirestore, getSignedOutFirestore, seedDocuments } = setUpRulesEnv
 const REPLY_PATH = 'replies/requirement_store';
 const REQUIREMENT_PATH = 'requirements/requirement';
 
-const REFUSING_STATES = Object.entries({
+const REFUSING_STATES = Object.entries<Record<string, object>>({
   'the requirement is closed': { [REQUIREMENT_PATH]: buildRequirement({ status: 'closed' }) },
   'the requirement is expired': { [REQUIREMENT_PATH]: buildRequirement({ status: 'expired' }) },
   'expiresAt has passed and the status is still open': {
