@@ -75,7 +75,7 @@ export function ReplyActions({ entry, onWrite }: ReplyActionsProps): ReactElemen
             isLoading={sendReply.isPending}
             isDisabled={!isOnline}
             onPress={() => replyWithProduct(product)}
-            className="flex-1"
+            className="flex-auto"
           />
         )}
         <Button
@@ -84,7 +84,7 @@ export function ReplyActions({ entry, onWrite }: ReplyActionsProps): ReactElemen
           isCompact
           isDisabled={!isOnline}
           onPress={onWrite}
-          className="flex-1"
+          className="flex-auto"
         />
       </View>
       {!isOnline && <OfflineHint />}
