@@ -1,4 +1,3 @@
-import { normalizeLineBreaks } from './cellText';
 import { convertRows, type CsvError, type CsvProduct } from './convertRows';
 import { attachVariations, type CsvFormat, detectFormat, type RowGroup } from './formats';
 import { IMPORT_MAX_BYTE_COUNT, IMPORT_MAX_PRODUCT_COUNT } from './importLimits';
@@ -48,7 +47,8 @@ export function parseProductCsv(fileText: string, locale: string): ParsedProduct
   if (UNDECODABLE_CHARACTERS.some((character) => fileText.includes(character))) {
     return refuseFile('file_not_text');
   }
-  const text = normalizeLineBreaks(fileText);
+  // CRLF is left to the cells, because replacing it here would copy the whole file.
+  const text = fileText.replace(/\r(?!\n)/g, '\n');
   const header = findHeader(text);
   if (!header) return refuseFile(text.trim() === '' ? 'csv_empty' : 'csv_name_column_missing');
 

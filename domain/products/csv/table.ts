@@ -2,6 +2,7 @@ import Papa from 'papaparse';
 
 import { unescapeFormula } from '@/domain/csv/formatCsv';
 
+import { normalizeLineBreaks } from './cellText';
 import { type ColumnIndexes, type ColumnName, findColumns } from './columns';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -63,11 +64,11 @@ export function readRows(text: string, header: Header, visitRow: (row: Row) => b
     step({ data, errors }, parser) {
       rowNumber += 1;
       if (rowNumber <= header.rowNumber || data.every(isBlank)) return;
-      if (header.cells.every((cell, index) => cell === data[index])) return;
+      if (header.cells.every((cell, index) => cell.trim() === data[index]?.trim())) return;
 
       const cells: Record<string, string> = {};
       for (const [name, index] of columnEntries) {
-        cells[name] = unescapeFormula(data[index]?.trim() ?? '');
+        cells[name] = unescapeFormula(normalizeLineBreaks(data[index]?.trim() ?? ''));
       }
       const hasExtraCells = !data.slice(header.cells.length).every(isBlank);
       const hasBrokenQuotes = errors.length > 0;
