@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 
-import { getListingId } from '@/domain/listings/listing';
+import { type Exclusion, getExclusion } from '@/domain/moderation/exclusion';
 import { useProfile } from '@/hooks/users/useProfile';
 
 /** `listingId` is omitted when the content is the store itself. */
@@ -11,9 +11,13 @@ export function useContentFilter(): ContentFilter {
   const { blockedStoreIds, reportedContentIds } = useProfile();
   return useCallback(
     (storeId, listingId) =>
-      !blockedStoreIds.includes(storeId) &&
-      !reportedContentIds.includes(getListingId('store', storeId)) &&
-      !(listingId !== undefined && reportedContentIds.includes(listingId)),
+      getExclusion({ blockedStoreIds, reportedContentIds }, storeId, listingId) === null,
     [blockedStoreIds, reportedContentIds],
   );
+}
+
+/** The same test for the screen of one item. `storeId` is `undefined` until the item has loaded. */
+export function useExclusion(storeId: string | undefined, listingId?: string): Exclusion | null {
+  const profile = useProfile();
+  return storeId === undefined ? null : getExclusion(profile, storeId, listingId);
 }

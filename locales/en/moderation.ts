@@ -46,7 +46,6 @@ export const moderation = {
     doneTitle: 'You blocked this store',
     doneMessage: 'It stays out of your feeds, and can’t reply to you or send you bills.',
     unblock: 'Unblock',
-    unblockStore: 'Unblock {{storeName}}',
     unblocked: 'Store unblocked',
     listTitle: 'Blocked stores',
     listMessage: 'These stores stay out of your feeds, and can’t reply to you or send you bills.',
@@ -63,9 +62,7 @@ export const moderation = {
     },
     refusedTitle: 'For moderators only',
     refusedMessage: 'If you’ve just been made a moderator, sign out and sign in again.',
-    reasonCount: '{{reason}} · {{value}}',
     statuses: {
-      hidden: 'Hidden',
       restored: 'Restored',
       dismissed: 'Dismissed',
       deleted: 'Deleted by its owner',

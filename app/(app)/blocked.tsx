@@ -1,0 +1,1 @@
+export { BlockedStoresScreen as default } from '@/components/screens/moderation/BlockedStoresScreen';
