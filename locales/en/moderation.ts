@@ -69,6 +69,8 @@ export const moderation = {
     },
     hiddenAs: 'Hidden as {{reason}}',
     view: 'View',
+    playVideo: 'Play video',
+    videoUnavailable: 'This video can’t be played. Its owner may have deleted it.',
     actions: { hide: 'Hide', restore: 'Restore', dismiss: 'Dismiss' },
     hideTitle: 'Hide from everyone?',
     hideMessage: 'Whoever posted it sees the reason you choose, and can’t undo it.',

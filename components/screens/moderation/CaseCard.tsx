@@ -13,6 +13,7 @@ import { type ModerationCase, rankReasons } from '@/domain/moderation/moderation
 import { formatNumber, formatTimeAgo, joinDetails } from '@/locales/format';
 
 import { CaseActions } from './CaseActions';
+import { CaseVideo } from './CaseVideo';
 
 interface CaseProps {
   moderationCase: ModerationCase;
@@ -49,7 +50,7 @@ function ViewButton({ moderationCase }: CaseProps): ReactElement | null {
 export function CaseCard({ moderationCase, now }: CaseProps & { now: number }): ReactElement {
   const { t } = useTranslation();
   const { targetType, snapshot, status, updatedAt } = moderationCase;
-  const { title, text, imageUrls, category, storeName } = snapshot;
+  const { title, text, imageUrls, videoUrl, category, storeName } = snapshot;
 
   return (
     <Card role="group" aria-label={title || text} className="gap-3">
@@ -67,7 +68,8 @@ export function CaseCard({ moderationCase, now }: CaseProps & { now: number }): 
         {title !== '' && <Text variant="title">{title}</Text>}
         {text !== '' && <Text variant={title === '' ? 'quote' : 'body'}>{text}</Text>}
       </View>
-      {imageUrls.length > 0 && (
+      {videoUrl !== null && <CaseVideo videoUrl={videoUrl} snapshot={snapshot} />}
+      {videoUrl === null && imageUrls.length > 0 && (
         <ScrollView horizontal showsHorizontalScrollIndicator={false}>
           <RequirementPhotos urls={imageUrls} category={category} />
         </ScrollView>
