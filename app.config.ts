@@ -72,6 +72,7 @@ const config: ExpoConfig = {
       FIREBASE_APP_ID: process.env.FIREBASE_APP_ID,
       GOOGLE_WEB_CLIENT_ID: process.env.GOOGLE_WEB_CLIENT_ID,
       GOOGLE_IOS_CLIENT_ID: googleIosClientId,
+      SUPPORT_EMAIL: process.env.SUPPORT_EMAIL,
       MEDIA_BASE_URL: process.env.MEDIA_BASE_URL,
     },
   },

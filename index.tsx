@@ -26,6 +26,7 @@ const services: Services = {
     webClientId: configuration.GOOGLE_WEB_CLIENT_ID,
     iosClientId: configuration.GOOGLE_IOS_CLIENT_ID,
   }),
+  supportEmail: configuration.SUPPORT_EMAIL,
   mediaStore: createSignedMediaStore(backend, fileTransport, configuration.MEDIA_BASE_URL),
 };
 

@@ -9,6 +9,7 @@ import { DevApplication } from './DevApplication';
 import { connectToEmulators } from './emulatorBackend';
 import { DEV_EMULATOR_PORTS, EMULATOR_FIREBASE_OPTIONS } from './emulators';
 import { createLocalMediaStore } from './standIns/localMediaStore';
+import { DEV_SUPPORT_EMAIL } from './supportEmail';
 import { testLoginSignIn } from './testLoginPicker/testLoginSignIn';
 
 /** The computer that runs Metro also runs the emulators and serves the seed's media. */
@@ -21,6 +22,7 @@ const services: Services = {
     ports: DEV_EMULATOR_PORTS,
   }),
   googleSignIn: testLoginSignIn,
+  supportEmail: DEV_SUPPORT_EMAIL,
   mediaStore: createLocalMediaStore(devServerUrl),
 };
 

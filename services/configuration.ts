@@ -8,6 +8,7 @@ const configurationSchema = z.object({
   FIREBASE_APP_ID: settingSchema,
   GOOGLE_WEB_CLIENT_ID: settingSchema,
   GOOGLE_IOS_CLIENT_ID: settingSchema,
+  SUPPORT_EMAIL: z.email(),
   MEDIA_BASE_URL: z.url().transform((url) => url.replace(/\/$/, '')),
 });
 

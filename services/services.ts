@@ -38,4 +38,5 @@ export interface Services extends DeviceServices {
   backend: Backend;
   googleSignIn: GoogleSignIn;
   mediaStore: MediaStore;
+  supportEmail: string;
 }

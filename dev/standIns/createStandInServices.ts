@@ -2,6 +2,7 @@ import { deviceLocation } from '@/services/deviceLocation/deviceLocation';
 import type { Services } from '@/services/services';
 import { watchWifi } from '@/services/video/watchWifi';
 
+import { DEV_SUPPORT_EMAIL } from '../supportEmail';
 import { codeScannerStandIn } from './codeScannerStandIn';
 import { fetchLocalitiesAsset } from './fetchLocalitiesAsset';
 import { StandInMapView } from './map/StandInMapView';
@@ -19,6 +20,7 @@ type StandInServices = Omit<Services, 'backend' | 'googleSignIn'>;
 /** Replaces what runs only on a phone, for the browser preview and the acceptance tests. */
 export function createStandInServices(): StandInServices {
   return {
+    supportEmail: DEV_SUPPORT_EMAIL,
     deviceLocation,
     MapView: StandInMapView,
     readLocalities: fetchLocalitiesAsset,

@@ -1,4 +1,5 @@
 import { useRouter } from 'expo-router';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import StoreIcon from 'lucide-react-native/icons/store';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -44,6 +45,11 @@ export function ProfileScreen(): ReactElement {
           )}
         </ListGroup>
         <ListGroup>
+          <ListRow
+            label={t('legal.about.title')}
+            icon={LifeBuoy}
+            onPress={() => router.push('/legal/about')}
+          />
           <SignOutRow />
         </ListGroup>
       </ScrollBody>

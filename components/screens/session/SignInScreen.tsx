@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { useSignIn } from '@/hooks/session/useAuth';
 
 import { GoogleButton } from './GoogleButton';
+import { LegalLinks } from './LegalLinks';
 import { Showcase } from './Showcase';
 import { Wordmark } from './Wordmark';
 
@@ -29,6 +30,7 @@ export function SignInScreen(): ReactElement {
           <Notice icon={CircleAlert} tone="danger" message={t('session.signInFailed')} />
         )}
         <GoogleButton onPress={() => signIn.mutate()} isLoading={signIn.isPending} />
+        <LegalLinks />
       </ScrollBody>
     </Screen>
   );

@@ -1,0 +1,1 @@
+export const DEV_SUPPORT_EMAIL = 'help@example.com';
