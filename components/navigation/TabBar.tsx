@@ -1,8 +1,9 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from 'expo-router/js-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import { type ReactElement, use } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { CountBadge } from '@/components/ui/CountBadge';
 import { Icon } from '@/components/ui/Icon';
@@ -10,7 +11,7 @@ import { mergeClassNames } from '@/components/ui/mergeClassNames';
 import { Text } from '@/components/ui/Text';
 import { ThemeScope, useScopeScheme } from '@/components/ui/ThemeScope';
 import { Touchable } from '@/components/ui/Touchable';
-import { FLOATING_SHADOW } from '@/constants/theme';
+import { FLOATING_SHADOW, THEME_COLORS } from '@/constants/theme';
 
 const MIN_BOTTOM_MARGIN = 12;
 
@@ -70,14 +71,21 @@ export function TabBar({
   const reportHeight = use(BottomTabBarHeightCallbackContext);
   const appScheme = useScopeScheme();
   const selectedTab = tabs.find((tab) => tab.routeName === state.routes[state.index]?.name);
+  const scheme = selectedTab?.isDark ? 'dark' : appScheme;
+  const backgroundColor = THEME_COLORS[scheme].background;
 
   return (
     <ThemeScope
-      scheme={selectedTab?.isDark ? 'dark' : appScheme}
+      scheme={scheme}
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
-      className="absolute inset-x-3 bottom-0"
+      className="absolute inset-x-0 bottom-0 px-3"
       style={{ paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_MARGIN) }}
     >
+      <LinearGradient
+        colors={[`${backgroundColor}00`, backgroundColor]}
+        locations={[0, 0.7]}
+        style={[StyleSheet.absoluteFill, { pointerEvents: 'none' }]}
+      />
       <View
         role="tablist"
         className="flex-row justify-center rounded-full border border-border bg-surface px-2"
