@@ -1,6 +1,6 @@
 import type { ExpoConfig } from 'expo/config';
 
-const APP_ID = process.env.APP_ID ?? 'app.shopstroll';
+const APP_ID = process.env.APP_ID || 'app.shopstroll';
 const LIGHT_BACKGROUND = '#F7F3EC';
 const DARK_BACKGROUND = '#161412';
 const CAMERA_PERMISSION = 'Shopstroll uses the camera for photos, reels and scanning bill codes.';
@@ -29,6 +29,13 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: APP_ID },
   android: {
     package: APP_ID,
+    // A backup would copy the session and the cached bills off the device.
+    allowBackup: false,
+    // The template and the pickers add these. The system's camera app records a reel's sound.
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.RECORD_AUDIO',
+    ],
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#B4451D' },
   },
   plugins: [
@@ -50,6 +57,7 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: 'Shopstroll uses your location to show the stores near you.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
+        motionUsagePermission: false,
       },
     ],
     '@react-native-community/datetimepicker',

@@ -1,21 +1,17 @@
 import * as z from 'zod';
 
-const settingSchema = z.string().trim().min(1);
+import { baseUrlSettingSchema, parseSettings, textSettingSchema } from '@/domain/settings';
 
 const configurationSchema = z.object({
-  FIREBASE_API_KEY: settingSchema,
-  FIREBASE_PROJECT_ID: settingSchema,
-  FIREBASE_APP_ID: settingSchema,
-  GOOGLE_WEB_CLIENT_ID: settingSchema,
-  GOOGLE_IOS_CLIENT_ID: settingSchema,
+  FIREBASE_API_KEY: textSettingSchema,
+  FIREBASE_PROJECT_ID: textSettingSchema,
+  FIREBASE_APP_ID: textSettingSchema,
+  GOOGLE_WEB_CLIENT_ID: textSettingSchema,
+  GOOGLE_IOS_CLIENT_ID: textSettingSchema,
   SUPPORT_EMAIL: z.email(),
-  MEDIA_BASE_URL: z.url().transform((url) => url.replace(/\/$/, '')),
+  MEDIA_BASE_URL: baseUrlSettingSchema,
 });
 
-/** Throws an error that names each missing or invalid setting. */
 export function parseConfiguration(settings: unknown): z.output<typeof configurationSchema> {
-  const result = configurationSchema.safeParse(settings ?? {});
-  if (result.success) return result.data;
-  const names = result.error.issues.map((issue) => issue.path.join('.')).join(', ');
-  throw new Error(`Missing or invalid build settings: ${names}`);
+  return parseSettings(configurationSchema, settings ?? {});
 }

@@ -1,11 +1,13 @@
 import * as z from 'zod';
 
+import { baseUrlSettingSchema, parseSettings, textSettingSchema } from '@/domain/settings';
+
 import { createChatCompletionsModel } from './chatCompletionsModel';
 import type { LanguageModel } from './languageModel';
 
 const settingsSchema = z.object({
-  LANGUAGE_MODEL_BASE_URL: z.url({ protocol: /^https?$/ }),
-  LANGUAGE_MODEL_NAME: z.string().trim().min(1),
+  LANGUAGE_MODEL_BASE_URL: baseUrlSettingSchema,
+  LANGUAGE_MODEL_NAME: textSettingSchema,
   LANGUAGE_MODEL_API_KEY: z.string().trim().optional(),
 });
 
@@ -18,13 +20,9 @@ export function createConfiguredModel(
 ): LanguageModel | null {
   if (!environment.LANGUAGE_MODEL_BASE_URL && !environment.LANGUAGE_MODEL_NAME) return null;
 
-  const { data: settings, error } = settingsSchema.safeParse(environment);
-  if (!settings) {
-    const names = error.issues.map((issue) => issue.path.join('.')).join(', ');
-    throw new Error(`Missing or invalid language model settings: ${names}`);
-  }
+  const settings = parseSettings(settingsSchema, environment);
   return createChatCompletionsModel({
-    baseUrl: settings.LANGUAGE_MODEL_BASE_URL.replace(/\/$/, ''),
+    baseUrl: settings.LANGUAGE_MODEL_BASE_URL,
     modelName: settings.LANGUAGE_MODEL_NAME,
     apiKey: settings.LANGUAGE_MODEL_API_KEY || null,
   });
