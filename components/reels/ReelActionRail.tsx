@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ShareSheet } from '@/components/listings/ShareSheet';
+import { MoreButton } from '@/components/moderation/MoreButton';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -73,6 +74,11 @@ export function ReelActionRail({ reel, like }: ReelActionRailProps): ReactElemen
         onPress={() => save.setActive(!save.isActive)}
       />
       <RailButton label={t('common.share')} icon={ShareIcon} onPress={() => setIsSharing(true)} />
+      <MoreButton
+        store={{ id: reel.storeId, name: reel.storeName }}
+        target={{ targetType: 'reel', targetId: reel.sourceId }}
+        variant="plain"
+      />
       {isSharing && <ShareSheet listing={reel} onClose={() => setIsSharing(false)} />}
     </View>
   );

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { MoreButton } from '@/components/moderation/MoreButton';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
@@ -58,6 +59,12 @@ export function InboxEntryCard({ entry, isNew }: InboxEntryCardProps): ReactElem
   return (
     <Card className="gap-2.5">
       <EntrySummary entry={entry} now={now} isNew={isNew && !isReplied}>
+        <MoreButton
+          store={null}
+          target={{ targetType: 'requirement', targetId: entry.requirementId }}
+          variant="plain"
+          tone="muted"
+        />
         {!isReplied && (
           <IconButton
             label={t(

@@ -11,6 +11,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useFollow } from '@/hooks/follows/useFollow';
 import { type FollowedStore, useFollowedStores } from '@/hooks/follows/useFollowedStores';
+import { useContentFilter } from '@/hooks/moderation/useContentFilter';
 import { useProfile } from '@/hooks/users/useProfile';
 
 function FollowingRow({ store: { id, listing } }: { store: FollowedStore }): ReactElement {
@@ -24,8 +25,11 @@ export function FollowingScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useFollowedStores();
   const { followedStoreIds } = useProfile();
+  const isAllowed = useContentFilter();
   // An unfollowed store stays until the next load, for undoing, unless it cannot be followed.
-  const stores = query.data?.filter(({ id, listing }) => listing ?? followedStoreIds.includes(id));
+  const stores = query.data
+    ?.map((store) => (isAllowed(store.id) ? store : { ...store, listing: null }))
+    .filter(({ id, listing }) => listing ?? followedStoreIds.includes(id));
 
   return (
     <Screen>

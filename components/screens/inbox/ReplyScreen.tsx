@@ -4,6 +4,7 @@ import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MoreButton } from '@/components/moderation/MoreButton';
 import { EntrySummary } from '@/components/requirements/EntrySummary';
 import { RequirementSkeleton } from '@/components/requirements/RequirementSkeleton';
 import { Button } from '@/components/ui/Button';
@@ -48,7 +49,14 @@ export function ReplyScreen(): ReactElement {
 
   return (
     <Screen>
-      <ScreenHeader title={t('requirements.reply.title')} />
+      <ScreenHeader title={t('requirements.reply.title')}>
+        {query.data && (
+          <MoreButton
+            store={null}
+            target={{ targetType: 'requirement', targetId: query.data.requirementId }}
+          />
+        )}
+      </ScreenHeader>
       <QueryState query={query} skeleton={SKELETON}>
         {(entry) =>
           entry ? (

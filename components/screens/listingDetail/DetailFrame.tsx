@@ -5,11 +5,16 @@ import { useTranslation } from 'react-i18next';
 
 import { DiscoverButton } from '@/components/listings/DiscoverButton';
 import { SaveButton } from '@/components/listings/SaveButton';
+import { ExcludedContent } from '@/components/moderation/ExcludedContent';
+import { MoreButton } from '@/components/moderation/MoreButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
+import { getListingId } from '@/domain/listings/listing';
+import type { Store } from '@/domain/stores/store';
+import { useExclusion } from '@/hooks/moderation/useContentFilter';
 
 function DetailSkeleton(): ReactElement {
   return (
@@ -31,16 +36,33 @@ interface DetailFrameProps<Detail> {
 }
 
 /** The header of a product or an offer, and every state in which there is none to show. */
-export function DetailFrame<Detail>({
+export function DetailFrame<Detail extends { store: Store }>({
   target,
   query,
   children,
 }: DetailFrameProps<Detail>): ReactElement {
   const { t } = useTranslation();
+  const store = query.data?.store;
+  const exclusion = useExclusion(store?.id, getListingId(target.type, target.sourceId));
+
+  if (store && exclusion) {
+    return (
+      <Screen>
+        <ScreenHeader title={t(`listings.types.${target.type}`)} />
+        <ExcludedContent exclusion={exclusion} store={store} />
+      </Screen>
+    );
+  }
   return (
     <Screen dataUpdatedAt={query.dataUpdatedAt}>
       <ScreenHeader title={t(`listings.types.${target.type}`)}>
         {query.data && <SaveButton target={target} />}
+        {store && (
+          <MoreButton
+            store={store}
+            target={{ targetType: target.type, targetId: target.sourceId }}
+          />
+        )}
       </ScreenHeader>
       <QueryState query={query} skeleton={<DetailSkeleton />}>
         {(detail) =>

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ReplaceBillCodeRow } from '@/components/bills/ReplaceBillCodeRow';
+import { ModerationRows } from '@/components/moderation/ModerationRows';
 import { BillCodeCard } from '@/components/profile/BillCodeCard';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
@@ -44,6 +45,7 @@ export function ProfileScreen(): ReactElement {
             />
           )}
         </ListGroup>
+        <ModerationRows />
         <ListGroup>
           <ListRow
             label={t('legal.about.title')}

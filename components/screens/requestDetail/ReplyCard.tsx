@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { StoreMoreButton } from '@/components/moderation/MoreButton';
 import { AvailabilityBadge } from '@/components/ui/AvailabilityBadge';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
@@ -70,6 +71,7 @@ export function ReplyCard({ reply, isNew, now }: ReplyCardProps): ReactElement {
           )}
           {reply.isNearest && <Badge label={t('requirements.detail.nearest')} tone="accent" />}
         </View>
+        <StoreMoreButton store={store} variant="plain" tone="muted" />
         {phone !== null && (
           <IconButton
             label={t('requirements.detail.callStore', { storeName })}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { SaveButton } from '@/components/listings/SaveButton';
 import { SendRequirementFooter } from '@/components/requirements/SendRequirementFooter';
+import { StoreMoreButton } from '@/components/moderation/MoreButton';
 import { PagedList } from '@/components/ui/PagedList';
 import { type QueryStatus, RefreshFailedNotice } from '@/components/ui/QueryState';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -64,6 +65,7 @@ export function StoreProfileBody({ store, storeQuery }: StoreProfileBodyProps): 
       <SendRequirementFooter storeId={store.id} />
       <StoreTopBar title={isPastCover ? store.name : null}>
         <SaveButton target={{ type: 'store', sourceId: store.id }} variant="surface" />
+        <StoreMoreButton store={store} variant="surface" />
       </StoreTopBar>
     </View>
   );

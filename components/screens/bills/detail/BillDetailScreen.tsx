@@ -3,6 +3,7 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { StoreMoreButton } from '@/components/moderation/MoreButton';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -53,7 +54,11 @@ export function BillDetailScreen(): ReactElement {
 
   return (
     <Screen>
-      <ScreenHeader title={title} />
+      <ScreenHeader title={title}>
+        {query.data?.storeId && (
+          <StoreMoreButton store={{ id: query.data.storeId, name: query.data.storeName }} />
+        )}
+      </ScreenHeader>
       <QueryState query={query} skeleton={<ReceiptSkeleton />}>
         {(bill) => (bill ? <BillDetailBody bill={bill} /> : <MissingBill />)}
       </QueryState>
