@@ -9,6 +9,7 @@ import { buildStoreListing } from '@/domain/listings/buildListing';
 import type { Store } from '@/domain/stores/store';
 import { useFollow } from '@/hooks/follows/useFollow';
 import { callStore } from '@/hooks/stores/storeActions';
+import { useProfile } from '@/hooks/users/useProfile';
 
 import { StoreHeader } from './StoreHeader';
 
@@ -16,11 +17,12 @@ import { StoreHeader } from './StoreHeader';
 export function StoreOverview({ store }: { store: Store }): ReactElement {
   const { t } = useTranslation();
   const follow = useFollow(store.id, store.followerCount);
+  const isOwnStore = useProfile().storeId === store.id;
   const { phone } = store;
 
   return (
     <StoreHeader store={{ ...store, followerCount: follow.count }}>
-      <FollowButton follow={follow} className="flex-auto" />
+      {!isOwnStore && <FollowButton follow={follow} className="flex-auto" />}
       {phone !== null && (
         <Button
           label={t('stores.call')}

@@ -1,4 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
+import { useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/IconButton';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Text } from '@/components/ui/Text';
-import { useThemeColors } from '@/components/ui/ThemeScope';
+import { THEME_COLORS } from '@/constants/theme';
 import { useGoBack } from '@/hooks/core/useGoBack';
 
 interface StoreTopBarProps {
@@ -22,13 +24,19 @@ export function StoreTopBar({ title, children }: StoreTopBarProps): ReactElement
   const { t } = useTranslation();
   const goBack = useGoBack();
   const { top } = useSafeAreaInsets();
-  const { background } = useThemeColors();
+  const isFocused = useIsFocused();
+  const { background } = THEME_COLORS.light;
+  const isOverCover = title === null;
 
   return (
     <View pointerEvents="box-none" className="absolute inset-x-0 top-0 pb-2">
-      {title !== null && <View className="absolute inset-0 border-b border-border bg-background" />}
+      {!isOverCover && <View className="absolute inset-0 border-b border-border bg-background" />}
       {/* Keeps the status bar legible over any photo. */}
-      <LinearGradient colors={[`${background}E6`, `${background}00`]} style={{ height: top + 8 }} />
+      <LinearGradient
+        colors={[`${background}B3`, `${background}00`]}
+        style={{ height: top + 8, opacity: isOverCover ? 1 : 0 }}
+      />
+      {isOverCover && isFocused && <StatusBar style="dark" />}
       <OfflineBanner />
       <View pointerEvents="box-none" className="flex-row items-center gap-2 px-4">
         <IconButton
