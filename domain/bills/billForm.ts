@@ -77,7 +77,7 @@ export function createBillFormSchema(locale: string): z.ZodType<BillRequest, Bil
   });
 }
 
-export type ItemFormValues = Record<keyof BillItem, string>;
+type ItemFormValues = Record<keyof BillItem, string>;
 
 export function createItemFormSchema(locale: string): z.ZodType<BillItem, ItemFormValues> {
   return z.object({

@@ -2,7 +2,7 @@ import { sumAmounts } from '@/domain/money/arithmetic';
 
 import type { GroupTotal } from './summaries';
 
-export const OTHER_GROUPS_KEY = 'other';
+const OTHER_GROUPS_KEY = 'other';
 
 /**
  * Returns the groups named in `keys`, in that order, followed by the rest as one group. A fixed

@@ -44,7 +44,7 @@ export function restoreStoreNames(text: string, storeNames: string[]): string {
   );
 }
 
-export interface FigureFormatters {
+interface FigureFormatters {
   formatAmount(amount: number, currency: string): string;
   formatPercent(percent: number): string;
   formatCount(count: number): string;

@@ -3,7 +3,7 @@ import { printToFileAsync } from 'expo-print';
 
 import type { PdfPrinter } from './types';
 
-/** iOS ignores the page's own `@page` margins, and Android ignores these. */
+/** The option applies on iOS only; Android takes the page's own `@page` margins. */
 const MARGINS = { top: 36, right: 36, bottom: 36, left: 36 };
 
 export const pdfPrinter: PdfPrinter = {

@@ -9,7 +9,7 @@ import {
 } from '@/domain/bills/summaries';
 import { parseDocument, parseDocuments } from '@/domain/documents/conversion';
 
-export interface SummaryDocument {
+interface SummaryDocument {
   reference: DocumentReference;
   /** The owner and period, under the field names that the summary shares with its bills. */
   scope: Record<string, string>;

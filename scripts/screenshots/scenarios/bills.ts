@@ -140,6 +140,7 @@ const scenarios: Scenarios = {
     await page.getByRole('radio', { name: 'Percentage' }).click();
     await page.getByLabel('Tax rate (%)').fill('5');
     await waitForText('Sending to Asha');
+    await page.getByRole('alert', { name: 'Add at least one item.' }).waitFor({ state: 'hidden' });
     await captureScreen('create');
 
     await page.getByLabel('Add a product or type an item').fill('Gift wrap');
