@@ -21,7 +21,7 @@ const NEAREST_COUNTS: Record<ResultType, number> = { product: 20, store: 10, off
 const FULL_READ_FACTOR = 3;
 const MAX_RING_READ_COUNT = 400;
 
-export interface SearchContext {
+interface SearchContext {
   index: ListingIndex;
   request: SearchRequest;
   /** The geohash ranges that cover the request's area. */
@@ -29,7 +29,7 @@ export interface SearchContext {
   now: number;
 }
 
-export interface Candidates {
+interface Candidates {
   listings: SearchableListing[];
   /** Whether a larger `pageCount` could find more. */
   hasMore: boolean;

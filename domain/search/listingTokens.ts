@@ -22,7 +22,7 @@ const CATEGORY_WORDS: Record<Category, string[]> = {
   specific_products: [],
 };
 
-export interface ListingText {
+interface ListingText {
   type: ListingType;
   /** The store's category. */
   category: Category;

@@ -23,7 +23,7 @@ const MULTIPLIERS: Record<string, number> = { k: 1e3, t: 1e3, l: 1e5 };
 const FILLER_PATTERN =
   /\b(?:where (?:can i|do i|to)|i(?:['’]m| am)?(?= (?:need|want|looking))|looking for|need|want|show me|find me|find|get me|buy|near(?:by| me| here)|around (?:me|here)|cheap(?:er|est)?|affordable|please|some|any|my)\b/g;
 
-export interface KeywordQuery {
+interface KeywordQuery {
   keywords: string[];
   priceMax: number | null;
 }

@@ -2,7 +2,7 @@ import type { SearchTerm } from './searchTerms';
 import type { TokenCounts } from './tokenCounts';
 import { getPairStems } from './tokenFormats';
 
-export interface QueryPlan {
+interface QueryPlan {
   /** Tokens whose listings are all read. */
   rareTokens: string[];
   /** Tokens with too many listings to read them all, the most specific first. */

@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import type { LanguageModel, LanguageModelRequest } from './languageModel';
 
-export interface ChatCompletionsConfiguration {
+interface ChatCompletionsConfiguration {
   /** The address without the `/chat/completions` path, such as `https://llm.example.com/v1`. */
   baseUrl: string;
   modelName: string;
