@@ -8,11 +8,11 @@ import type { RunSettings } from './runScenario';
 
 const SCREENS_PER_SHEET = 5;
 
-function createSheetHtml(screenshots: Screenshot[], width: number): string {
+function createSheetHtml(screenshots: Screenshot[]): string {
   const figures = screenshots.map(
     (screenshot) => `<figure style="margin: 0">
       <figcaption style="padding-bottom: 6px">${screenshot.name}</figcaption>
-      <img width="${width}" src="data:image/png;base64,${readFileSync(screenshot.path, 'base64')}">
+      <img style="zoom: 0.5" src="data:image/png;base64,${readFileSync(screenshot.path, 'base64')}">
     </figure>`,
   );
   return `<body style="margin: 0"><main style="display: inline-flex; gap: 8px; padding: 8px;
@@ -21,7 +21,7 @@ function createSheetHtml(screenshots: Screenshot[], width: number): string {
 
 /** Writes `sheet-<n>.<theme>.png` files that show the screens side by side; returns their paths. */
 export async function writeContactSheets(
-  { browser, themes, width }: RunSettings,
+  { browser, themes }: RunSettings,
   outputDirectory: string,
   screenshots: Screenshot[],
 ): Promise<string[]> {
@@ -31,7 +31,7 @@ export async function writeContactSheets(
     const themeScreenshots = screenshots.filter((screenshot) => screenshot.theme === theme);
     for (const [index, chunk] of splitIntoChunks(themeScreenshots, SCREENS_PER_SHEET).entries()) {
       const sheetPath = path.join(outputDirectory, `sheet-${index + 1}.${theme}.png`);
-      await page.setContent(createSheetHtml(chunk, width));
+      await page.setContent(createSheetHtml(chunk));
       await page.locator('main').screenshot({ path: sheetPath });
       sheetPaths.push(sheetPath);
     }
