@@ -1,6 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
+import { AccountDeletionScreen } from '@/components/screens/account/AccountDeletionScreen';
 import { NameScreen } from '@/components/screens/session/NameScreen';
 import { ProfileLoadingScreen } from '@/components/screens/session/ProfileLoadingScreen';
 import { SignInScreen } from '@/components/screens/session/SignInScreen';
@@ -23,7 +24,12 @@ interface ProfileGateProps {
 
 function ProfileGate({ userId, suggestedName }: ProfileGateProps): ReactElement {
   const query = useProfileQuery(userId);
+  const [hadProfile, setHadProfile] = useState(false);
+  if (query.data && !hadProfile) setHadProfile(true);
 
+  // A profile that no longer exists was deleted, on this device or on another.
+  const isDeleted = hadProfile && query.data === null;
+  if (isDeleted || query.data?.isDeleting) return <AccountDeletionScreen isComplete={isDeleted} />;
   if (query.data === undefined) return <ProfileLoadingScreen query={query} />;
   if (query.data === null) return <NameScreen suggestedName={suggestedName} />;
   return (
