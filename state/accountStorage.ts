@@ -14,6 +14,12 @@ function getKey(userId: string | null, name: string): string {
   return `${ACCOUNT_KEY_PREFIX}${userId}/${name}`;
 }
 
+/** Returns the ID of the account that has data on this device, or `null` when none has. */
+export async function readStoredUserId(): Promise<string | null> {
+  const keys = await AsyncStorage.getAllKeys();
+  return keys.find((key) => key.startsWith(ACCOUNT_KEY_PREFIX))?.split('/')[1] ?? null;
+}
+
 /** Makes `userId` the only account with data on this device; `null` erases every account's. */
 export async function activateAccountStorage(userId: string | null): Promise<void> {
   activeUserId = userId;

@@ -3,6 +3,10 @@ import { MutationCache, QueryClient } from '@tanstack/react-query';
 import { RefusalError } from '@/domain/refusal';
 import { MINUTE_MS } from '@/domain/time/durations';
 
+import { isConnectionError } from './connection';
+
+const RECOVERY_INTERVAL_MS = 30_000;
+
 declare module '@tanstack/react-query' {
   interface Register {
     queryMeta: { isPersisted?: boolean };
@@ -22,7 +26,12 @@ function shouldRetry(failureCount: number, error: Error): boolean {
 export function createQueryClient(onMutationError: (error: Error) => void): QueryClient {
   return new QueryClient({
     defaultOptions: {
-      queries: { staleTime: MINUTE_MS, retry: shouldRetry },
+      queries: {
+        staleTime: MINUTE_MS,
+        retry: shouldRetry,
+        // No network event announces that the backend is reachable again.
+        refetchInterval: ({ state }) => isConnectionError(state.error) && RECOVERY_INTERVAL_MS,
+      },
       // The default mode would queue a mutation silently while offline.
       mutations: { networkMode: 'always' },
     },

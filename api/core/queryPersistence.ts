@@ -2,19 +2,24 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import type { Query, QueryClient } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
-  persistQueryClientSubscribe,
+  persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
 
-/** Increase it when persisted data changes shape; a cache of another version is dropped. */
+import { type DataFormat, deserializeCache, serializeCache } from './cacheFormat';
+
+/** Increase it when persisted data changes its meaning; a cache of another version is dropped. */
 const CACHE_VERSION = '1';
 
-/** Spread into a query's options to keep its data on the device for offline use. */
+/**
+ * Spread into a query's options to keep its data on the device for offline use. Its key also needs
+ * an entry in `PERSISTED_DATA_FORMATS`.
+ */
 export const PERSISTED_QUERY_OPTIONS = { meta: { isPersisted: true }, gcTime: Infinity };
 
 type Storage = Parameters<typeof createAsyncStoragePersister>[0]['storage'];
 
 /** A query whose refresh failed still has data worth keeping, which the default would drop. */
-function shouldDehydrateQuery(query: Query): boolean {
+function shouldDehydrateQuery(query: Pick<Query, 'meta' | 'state'>): boolean {
   return query.meta?.isPersisted === true && query.state.data !== undefined;
 }
 
@@ -22,19 +27,28 @@ function shouldDehydrateQuery(query: Query): boolean {
 export async function startQueryPersistence(
   queryClient: QueryClient,
   storage: Storage,
+  formats: DataFormat[],
 ): Promise<() => void> {
-  const options = {
-    queryClient,
-    persister: createAsyncStoragePersister({ storage, key: 'queries' }),
-    buster: CACHE_VERSION,
-  };
+  const persister = createAsyncStoragePersister({
+    storage,
+    key: 'queries',
+    serialize: (client) => serializeCache(client, formats),
+    deserialize: (text) => deserializeCache(text, formats),
+  });
+  const options = { queryClient, persister, buster: CACHE_VERSION };
   await persistQueryClientRestore({
     ...options,
     maxAge: Infinity,
     hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
   }).catch((error: unknown) => console.warn('Dropped an unreadable query cache', error));
-  return persistQueryClientSubscribe({
-    ...options,
-    dehydrateOptions: { shouldDehydrateQuery, shouldDehydrateMutation: () => false },
+
+  // The library's own subscription would rewrite the whole cache at every change of any query.
+  return queryClient.getQueryCache().subscribe((event) => {
+    const hasNewData = event.type === 'updated' && event.action.type === 'success';
+    if (!hasNewData || !shouldDehydrateQuery(event.query)) return;
+    void persistQueryClientSave({
+      ...options,
+      dehydrateOptions: { shouldDehydrateQuery, shouldDehydrateMutation: () => false },
+    });
   });
 }
