@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { ReplaceBillCodeRow } from '@/components/bills/ReplaceBillCodeRow';
 import { ModerationRows } from '@/components/moderation/ModerationRows';
 import { BillCodeCard } from '@/components/profile/BillCodeCard';
+import { DeleteAccountRow } from '@/components/screens/account/DeleteAccountRow';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
@@ -53,6 +54,7 @@ export function ProfileScreen(): ReactElement {
             onPress={() => router.push('/legal/about')}
           />
           <SignOutRow />
+          <DeleteAccountRow />
         </ListGroup>
       </ScrollBody>
     </Screen>
