@@ -26,7 +26,9 @@ export function reportContent(backend: Backend, input: ReportInput): Promise<nul
 }
 
 /** Reads the claim from the current ID token, which is what the rules and callables receive. */
-export async function fetchIsModerator({ auth: { currentUser } }: Backend): Promise<boolean> {
+export async function fetchIsModerator({ auth }: Backend): Promise<boolean> {
+  await sendRequest(() => auth.authStateReady());
+  const { currentUser } = auth;
   if (!currentUser) return false;
   const { claims } = await sendRequest(() => currentUser.getIdTokenResult());
   return claims.moderator === true;

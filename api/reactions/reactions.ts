@@ -3,6 +3,7 @@ import { collection, query, where } from 'firebase/firestore';
 import { createBatchedRead } from '@/api/core/batchedRead';
 import { callEndpoint } from '@/api/core/callEndpoint';
 import { fetchDocuments } from '@/api/core/reads';
+import { sendRequest } from '@/api/core/requests';
 import { getListingId, type ListingTarget, type ListingType } from '@/domain/listings/listing';
 import {
   type ReactionKind,
@@ -18,8 +19,10 @@ export const reactionKeys = {
   savedList: (type: ListingType | null) => ['saved', type] as const,
 };
 
-const fetchReactionBatch = createBatchedRead((backend, listingIds) =>
-  fetchDocuments(
+const fetchReactionBatch = createBatchedRead(async (backend, listingIds) => {
+  // Screens can open before Firebase Auth has restored `currentUser`.
+  await sendRequest(() => backend.auth.authStateReady());
+  return fetchDocuments(
     backend,
     query(
       collection(backend.firestore, 'reactions'),
@@ -27,8 +30,8 @@ const fetchReactionBatch = createBatchedRead((backend, listingIds) =>
       where('listingId', 'in', listingIds),
     ),
     reactionSchema,
-  ),
-);
+  );
+});
 
 /** Returns whether the signed-in user has the reaction. A page of cards shares one query. */
 export async function fetchReactionState(

@@ -12,6 +12,7 @@ export function useInterpretation(text: string): UseQueryResult<SearchQuery> {
     queryFn: () => fetchInterpretation(backend, text),
     staleTime: Infinity,
     retry: false,
+    refetchInterval: false,
     refetchOnWindowFocus: false,
     refetchOnReconnect: false,
   });
