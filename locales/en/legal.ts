@@ -44,7 +44,7 @@ export const legal = {
     sections: [
       {
         heading: 'What we keep',
-        body: 'The name, email address and picture link of your Google account, for signing in. The name you choose, your bill code, and what you follow, like, save, post, report and block. The bills that stores send you. If you run a store, everything you publish.',
+        body: 'The name, email address and picture link of your Google account, for signing in. The name you choose, your bill code, and what you follow, like, save, post, report and block. The bills that stores send you, and the insights about them. If you run a store, everything you publish, your replies and the bills you send.',
       },
       {
         heading: 'Your location',
@@ -52,15 +52,15 @@ export const legal = {
       },
       {
         heading: 'What stores see',
-        body: 'For a requirement: its text, its photos and a rough distance, never your name or position. For a bill: your first name, once you give them your bill code. Stores see how many followers and likes they have, not who they are. Location data is removed from photos before they are uploaded; videos are uploaded as they are.',
+        body: 'For a requirement: its text, its photos and a rough distance, never your name or position. For a bill: your first name and a random account ID, once you give them your bill code. Moderators see what is reported. Stores see how many followers and likes they have, not who they are. Location data is removed from photos before they are uploaded; videos are uploaded as they are.',
       },
       {
         heading: 'What the AI receives',
-        body: 'For a search: the text that you typed, and nothing else. For insights: your totals by category, month and store, with each store’s name replaced by a label. It never receives your name, your location or the items on a bill.',
+        body: 'For a search: the text that you typed, and nothing else. Its reading of that text is kept for about a week, with no link to you. For insights: your number of bills and your totals by category, month and store, with each store’s name replaced by a label. It never receives your name, your location or the items on a bill.',
       },
       {
         heading: 'Who else handles it',
-        body: 'Google Firebase runs sign-in, the database and the server. Photos and videos are in Shopstroll’s file storage. Apple or Google draws the map. There are no ads and no analytics, and your data is not sold.',
+        body: 'Google Firebase runs sign-in, the database and the server. Photos and videos are in Shopstroll’s file storage, where anyone with a file’s link can open it. The AI runs on a service that Shopstroll chooses. Apple or Google draws the map. There are no ads and no analytics, and your data is not sold.',
       },
       {
         heading: 'On your phone',
@@ -68,7 +68,7 @@ export const legal = {
       },
       {
         heading: 'Deleting your data',
-        body: 'Deleting your account removes your profile, posts, photos, videos and store. A bill has two sides, so the other side keeps its copy, with no link to you.',
+        body: 'Deleting your account removes your profile, posts, photos, videos and store. A bill has two sides, so the other side keeps its copy: a store without your name or ID, and a shopper with your store’s name and address.',
       },
     ],
   },
