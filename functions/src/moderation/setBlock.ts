@@ -38,6 +38,8 @@ async function reconcileInbox(context: UserContext, storeId: string): Promise<vo
     .collection('requirements')
     .where('userId', '==', context.userId)
     .where('status', 'in', ACTIVE_STATUSES)
+    .where('expiresAt', '>', new Date(context.now))
+    .orderBy('expiresAt', 'desc')
     .select()
     .get();
   await Promise.all(requirements.map(({ id }) => reconcileEntry(context, id, storeId)));
