@@ -14,6 +14,7 @@ import {
 } from './regions';
 import { StaticMarker } from './StaticMarker';
 import type { MapViewProps } from './types';
+import { useStackedMarkers } from './useStackedMarkers';
 
 const ANIMATION_DURATION_MS = 350;
 const DASH_PATTERN = [6, 6];
@@ -33,6 +34,7 @@ export function NativeMapView({
   // Android's map accepts neither a camera move nor padding until it is ready.
   const [isReady, setIsReady] = useState(false);
   const mapStyle = useMemo(() => buildMapStyle(scheme), [scheme]);
+  const stackedMarkers = useStackedMarkers(markers);
 
   useEffect(() => {
     if (isReady) mapRef.current?.animateToRegion(convertToRegion(camera), ANIMATION_DURATION_MS);
@@ -69,7 +71,7 @@ export function NativeMapView({
           lineDashPattern={DASH_PATTERN}
         />
       )}
-      {markers.map((marker) => (
+      {stackedMarkers.map((marker) => (
         <StaticMarker key={`${scheme}/${marker.key}`} marker={marker} />
       ))}
     </MapView>

@@ -11,7 +11,7 @@ export interface MapMarker {
   label: string;
   /** Centred on `position`. */
   content: ReactElement;
-  zIndex?: number;
+  zIndex: number;
   onPress?: () => void;
 }
 
