@@ -14,6 +14,7 @@ import { useColorScheme } from '@/hooks/core/useColorScheme';
 import { useSessionLifecycle } from '@/hooks/session/useSessionLifecycle';
 
 import { AppStack } from './AppStack';
+import { NavigationTheme } from './NavigationTheme';
 
 void preventAutoHideAsync();
 
@@ -36,7 +37,9 @@ export function RootLayout(): ReactElement | null {
         <QueryClientProvider client={queryClient}>
           <ThemeScope scheme={scheme} className="flex-1 bg-background">
             <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-            <AppStack />
+            <NavigationTheme>
+              <AppStack />
+            </NavigationTheme>
             <ToastHost />
           </ThemeScope>
         </QueryClientProvider>
