@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Text as NativeText } from 'react-native';
 
 import { Text, type TextProps } from './Text';
 
@@ -14,11 +15,7 @@ export function Heading({
   return (
     <Text role="heading" variant={variant} {...textProps}>
       {before}
-      {emphasis !== undefined && (
-        <Text variant={variant} tone={textProps.tone} className="font-fraunces">
-          {emphasis}
-        </Text>
-      )}
+      {emphasis !== undefined && <NativeText className="font-fraunces">{emphasis}</NativeText>}
       {after}
     </Text>
   );

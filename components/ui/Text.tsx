@@ -46,7 +46,13 @@ export function Text({
   return (
     <NativeText
       className={mergeClassNames(VARIANT_CLASSES[variant], TONE_CLASSES[tone], className)}
-      style={[isNumeric && { fontVariant: ['tabular-nums'] }, style]}
+      style={[
+        isNumeric && { fontVariant: ['tabular-nums'] },
+        // iOS shrinks the font but not a fixed line height. If that exceeds the frame, even by
+        // rounding, no size fits and the text drops to 4 points.
+        textProps.adjustsFontSizeToFit && { lineHeight: undefined },
+        style,
+      ]}
       {...textProps}
     />
   );
