@@ -1,6 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { Text } from './Text';
 
@@ -20,15 +20,22 @@ export function Field({
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
+  const errorText =
+    error === undefined ? undefined : t('validation.fieldError', { field: label, cause: error });
+
+  // iOS has no live regions, and on Android `Text` ignores `aria-live`.
+  useEffect(() => {
+    if (errorText !== undefined) AccessibilityInfo.announceForAccessibility(errorText);
+  }, [errorText]);
   return (
     <View className="gap-2">
       <Text variant="label" tone="muted">
         {isOptional ? t('common.optionalField', { label }) : label}
       </Text>
       {children}
-      {error !== undefined && (
-        <Text role="alert" aria-live="polite" variant="caption" tone="danger">
-          {t('validation.fieldError', { field: label, cause: error })}
+      {errorText !== undefined && (
+        <Text role="alert" variant="caption" tone="danger">
+          {errorText}
         </Text>
       )}
       {error === undefined && hint !== undefined && (
