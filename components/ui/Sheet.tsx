@@ -5,7 +5,7 @@ import {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { createContext, type ReactElement, type ReactNode, useEffect, useRef } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PAGE_MARGIN } from '@/constants/theme';
@@ -18,6 +18,15 @@ export const IsInSheetContext = createContext(false);
 
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
+}
+
+/** A modal view hides only its siblings from VoiceOver, and this one is the navigator's sibling. */
+function ModalContainer({ children }: { children?: ReactNode }): ReactElement {
+  return (
+    <View aria-modal pointerEvents="box-none" className="absolute inset-0">
+      {children}
+    </View>
+  );
 }
 
 interface SheetProps {
@@ -53,6 +62,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
       accessible={false}
       topInset={top + PAGE_MARGIN}
       keyboardBlurBehavior="restore"
+      containerComponent={ModalContainer}
       backdropComponent={Backdrop}
       backgroundStyle={{ backgroundColor: colors.background, borderRadius: 24 }}
       handleIndicatorStyle={{ backgroundColor: colors.muted }}
@@ -60,7 +70,8 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <ThemeScope
           scheme={scheme}
-          aria-modal
+          collapsable={false}
+          onAccessibilityEscape={onClose}
           className="gap-4 px-4 pt-1"
           style={{ paddingBottom: bottom + PAGE_MARGIN }}
         >
