@@ -26,7 +26,13 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_ID },
+  ios: {
+    bundleIdentifier: APP_ID,
+    infoPlist: {
+      // The share sheet's Save Image action runs in the app's process, and needs this key.
+      NSPhotoLibraryAddUsageDescription: 'Shopstroll saves the pictures that you choose to keep.',
+    },
+  },
   android: {
     package: APP_ID,
     // A backup would copy the session and the cached bills off the device.
