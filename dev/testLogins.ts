@@ -11,6 +11,7 @@ export const TEST_LOGINS = {
   shopper: { id: 'test-shopper', displayName: 'Asha Rao', email: 'asha@example.com' },
   owner: { id: 'test-owner', displayName: 'Vikram Shah', email: 'vikram@example.com' },
   newUser: { id: 'test-new-user', displayName: 'Meera Nair', email: 'meera@example.com' },
+  moderator: { id: 'test-moderator', displayName: 'Kiran', email: 'kiran@example.com' },
 } satisfies Record<string, GoogleAccount>;
 
 export type TestLoginName = keyof typeof TEST_LOGINS;

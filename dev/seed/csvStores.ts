@@ -10,6 +10,7 @@ import type { ServerContext } from '@/functions/src/platform/admin';
 
 import { TEST_LOGINS } from '../testLogins';
 import { seedUser } from './accounts';
+import { seedModerator } from './moderation';
 import { type CsvStore, parseStoresCsv } from './parseStoresCsv';
 import { writeDocuments } from './writeDocuments';
 
@@ -50,7 +51,7 @@ function buildCsvStore(row: CsvStore, region: RegionDefaults, now: number): Stor
 
 /**
  * Writes the file's stores, and prints each row that it skips. The owner's test login owns the
- * first store, and neither test login has a location yet.
+ * first store, and no test login has a location yet.
  */
 export async function seedCsvStores(context: ServerContext, csvPath: string): Promise<void> {
   const { stores: rows, errors } = parseStoresCsv(await readFile(csvPath, 'utf8'));
@@ -66,4 +67,5 @@ export async function seedCsvStores(context: ServerContext, csvPath: string): Pr
   await writeDocuments(context.firestore, 'stores', [ownerStore, ...otherStores]);
   await seedUser(context, TEST_LOGINS.shopper);
   await seedUser(context, TEST_LOGINS.owner, { storeId: ownerStore.id });
+  await seedModerator(context);
 }

@@ -6,6 +6,7 @@ import { seedBills } from './bills';
 import { seedCsvStores } from './csvStores';
 import { seedEngagement } from './engagement';
 import { seedListings } from './listings';
+import { seedModeration } from './moderation';
 import { seedReels } from './reels';
 import { seedRequirements } from './requirements';
 import { seedSampleCity } from './sampleCity';
@@ -22,6 +23,7 @@ async function seedSampleData(context: ServerContext): Promise<void> {
   await seedReels(context, city);
   await seedEngagement(context, city);
   await seedRequirements(context, city);
+  await seedModeration(context, city);
 }
 
 /** Fills empty emulators. Triggers are off meanwhile, so it also writes derived documents. */

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import Store from 'lucide-react-native/icons/store';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -18,6 +19,7 @@ const OPTIONS: { account: GoogleAccount; role: string; icon: LucideIcon }[] = [
   { account: TEST_LOGINS.shopper, role: 'Shopper', icon: ShoppingBag },
   { account: TEST_LOGINS.owner, role: 'Store owner', icon: Store },
   { account: TEST_LOGINS.newUser, role: 'New user', icon: UserPlus },
+  { account: TEST_LOGINS.moderator, role: 'Moderator', icon: ShieldCheck },
 ];
 
 /** It renders beside the app, outside its providers, so it is a `Modal` and not a `Sheet`. */
