@@ -54,7 +54,6 @@ export const requirements = {
     nearest: 'Nearest',
     edited: 'edited',
     callStore: 'Call {{storeName}}',
-    openStore: 'Open {{storeName}}',
     waitingTitle: 'Waiting for *replies*',
     waitingMessage: 'They appear here the moment a store answers.',
     endedTitle: 'No replies *this time*',

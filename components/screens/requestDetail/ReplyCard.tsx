@@ -1,5 +1,4 @@
 import { useRouter } from 'expo-router';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -71,7 +70,6 @@ export function ReplyCard({ reply, isNew, now }: ReplyCardProps): ReactElement {
           )}
           {reply.isNearest && <Badge label={t('requirements.detail.nearest')} tone="accent" />}
         </View>
-        <StoreMoreButton store={store} variant="plain" tone="muted" />
         {phone !== null && (
           <IconButton
             label={t('requirements.detail.callStore', { storeName })}
@@ -79,11 +77,7 @@ export function ReplyCard({ reply, isNew, now }: ReplyCardProps): ReactElement {
             onPress={() => callStore(phone)}
           />
         )}
-        <IconButton
-          label={t('requirements.detail.openStore', { storeName })}
-          icon={ChevronRight}
-          onPress={openStore}
-        />
+        <StoreMoreButton store={store} />
       </View>
     </Card>
   );
