@@ -84,7 +84,8 @@ export function PinPicker({
         className="mx-4 mb-3"
       />
       <View className="flex-1">
-        <View aria-hidden={isSearching} className="flex-1">
+        {/* If the view could be flattened, toggling aria-hidden would detach the native map. */}
+        <View collapsable={false} aria-hidden={isSearching} className="flex-1">
           <PinMap
             camera={camera}
             onViewportChange={handleViewportChange}

@@ -92,8 +92,9 @@ export function ReelPager({
     const offset = index - activeIndex;
     if (Math.abs(offset) > RENDER_DISTANCE) return null;
     const reel = reels[index];
+    // If the view could be flattened, toggling aria-hidden would detach the video on each swipe.
     return (
-      <View aria-hidden={offset !== 0} className="flex-1">
+      <View collapsable={false} aria-hidden={offset !== 0} className="flex-1">
         {reel ? renderReel(reel, offset) : renderLastPage()}
       </View>
     );

@@ -49,7 +49,8 @@ export function StoreEditor(props: StoreEditorProps): ReactElement {
 
   return (
     <View className="flex-1">
-      <View aria-hidden={isPickingPin} className="flex-1">
+      {/* If the view could be flattened, toggling aria-hidden would detach the native form. */}
+      <View collapsable={false} aria-hidden={isPickingPin} className="flex-1">
         <Screen>
           <ScreenHeader title={title} />
           <FormBody
