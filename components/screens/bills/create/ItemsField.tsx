@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Field } from '@/components/ui/Field';
+import { useKeepFieldVisible } from '@/components/ui/FormBody';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { BILL_MAX_ITEM_COUNT, type BillItem } from '@/domain/bills/bill';
 import { addItem, changeQuantity, type ItemSuggestion } from '@/domain/bills/draftItems';
@@ -26,6 +27,7 @@ export function ItemsField({ control, currency }: ItemsFieldProps): ReactElement
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'items' });
   const { value: items, onChange: setItems } = field;
+  const keepFieldVisible = useKeepFieldVisible();
   const [searchText, setSearchText] = useState('');
   const [newItemName, setNewItemName] = useState<string | null>(null);
   const [editedItem, setEditedItem] = useState<BillItem & { index: number }>();
@@ -37,6 +39,7 @@ export function ItemsField({ control, currency }: ItemsFieldProps): ReactElement
       return;
     }
     playSelectionHaptic();
+    keepFieldVisible();
     setItems(newItems);
     setSearchText('');
     setNewItemName(null);
