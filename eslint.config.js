@@ -74,12 +74,14 @@ const FIRESTORE_IMPORTS = [
   },
 ];
 
-const HERMES_MESSAGE = 'Hermes does not implement this Intl API.';
+const HERMES_MESSAGE = 'Hermes does not implement this API.';
 const HERMES_RESTRICTIONS = [
   "MemberExpression[object.name='Intl'][property.name!=/^(Collator|NumberFormat|DateTimeFormat|getCanonicalLocales)$/]",
   "MemberExpression[property.name='formatToParts'][object.callee.property.name='NumberFormat']",
   'MemberExpression[property.name=/^formatRange(ToParts)?$/]',
   "Property[key.name='notation'][value.value='compact']",
+  'MemberExpression[property.name=/^(toSorted|groupBy|fromAsync)$/]',
+  'CallExpression[callee.object.callee.property.name=/^(keys|values|entries|matchAll)$/][callee.object.callee.object.name!=Object][callee.property.name!=next]',
 ].map((selector) => ({ selector, message: HERMES_MESSAGE }));
 
 module.exports = defineConfig([
