@@ -6,13 +6,20 @@ import { i18n } from './i18n';
 
 const RELATIVE_TIME_LIMIT_MS = 7 * DAY_MS;
 
+/** Constructing a formatter is slow on Hermes, and every list row formats a price or a distance. */
+const numberFormatters = new Map<string, Intl.NumberFormat>();
+
 /** The device's language tag, which decides how numbers and dates are written and read. */
 export function getDeviceLocale(): string {
   return getLocales()[0].languageTag;
 }
 
 export function formatNumber(value: number, options?: Intl.NumberFormatOptions): string {
-  return value.toLocaleString(getDeviceLocale(), options);
+  const locale = getDeviceLocale();
+  const key = JSON.stringify([locale, options]);
+  const formatter = numberFormatters.get(key) ?? new Intl.NumberFormat(locale, options);
+  numberFormatters.set(key, formatter);
+  return formatter.format(value);
 }
 
 /** Formats 2500 as ₹2,500 and 14.9 as £14.90; `showsDecimals` forces ₹2,500.00. */
