@@ -9,7 +9,7 @@ import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { ThemeScope } from '@/components/ui/ThemeScope';
 import { VIDEO_SCRIM_COLORS } from '@/constants/videoColors';
 
-const SCRIM_HEIGHT = 110;
+const SCRIM_HEIGHT = 130;
 
 interface ReelFrameProps {
   /** The title and the controls that float at the top. */

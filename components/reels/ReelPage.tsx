@@ -60,11 +60,11 @@ export function ReelPage({
       <ReelVideo
         key={attemptCount}
         reel={reel}
-        playback={playback}
+        playback={hasFailed ? 'paused' : playback}
         onStatusChange={setStatus}
         onProgress={(fraction) => progress.setValue(fraction)}
       />
-      <View className="absolute inset-x-0 bottom-0 h-1/2">
+      <View className="absolute inset-x-0 bottom-0 h-3/5">
         <LinearGradient colors={VIDEO_SCRIM_COLORS} style={StyleSheet.absoluteFill} />
       </View>
       {hasFailed ? (

@@ -11,6 +11,11 @@ export interface VideoMetadata {
   byteCount: number;
 }
 
+/** Rounds up to one decimal, so that a size past the limit never reads as the limit. */
+export function getMegabyteCount(byteCount: number): number {
+  return Math.ceil((byteCount / MEGABYTE) * 10) / 10;
+}
+
 /** The duration is rounded to seconds: a camera that stops at the limit overshoots by a frame. */
 export function assertVideoLimits({ durationMs, byteCount }: VideoMetadata): void {
   const { maxSeconds } = VIDEO_LIMITS;
@@ -26,7 +31,7 @@ export function assertVideoLimits({ durationMs, byteCount }: VideoMetadata): voi
     throw new RefusalError(
       'reel_too_large',
       `byteCount must be at most ${VIDEO_MAX_BYTE_COUNT}; received ${byteCount}`,
-      { ...VIDEO_LIMITS, megabytes: Math.ceil((byteCount / MEGABYTE) * 10) / 10 },
+      { ...VIDEO_LIMITS, megabytes: getMegabyteCount(byteCount) },
     );
   }
 }

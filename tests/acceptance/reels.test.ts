@@ -160,6 +160,40 @@ describe('playback', () => {
     await waitUntil(() => expect(getPlayers()).toMatchObject([{ uri: '0.mp4', isPlaying: true }]));
   });
 
+  it('pauses on a tap', async () => {
+    await openFeed(1);
+
+    await pressButton('Pause');
+
+    await waitUntil(() => expect(getPlayers()).toMatchObject([{ isPlaying: false }]));
+  });
+
+  it('likes on a double tap, and keeps playing', async () => {
+    const { store, location } = await createTestStoreOwner();
+    const reel = buildReel({ id: store.id, storeId: store.id });
+    await writeDocuments(getAdminFirestore(), 'reels', [reel]);
+    await renderApp({ signedInAs: await createTestUser({ location }), path: `/reel/${reel.id}` });
+    const video = await screen.findByRole('button', { name: 'Pause' });
+
+    fireEvent.press(video);
+    fireEvent.press(video);
+
+    await waitUntil(async () =>
+      expect((await getAdminFirestore().doc(`reels/${reel.id}`).get()).get('likeCount')).toBe(1),
+    );
+    expect(getPlayingUris()).toEqual([reel.videoUrl]);
+  });
+
+  it('loads a failed video again on retry', async () => {
+    await openFeed(1);
+    await waitForPlayback('0.mp4');
+    getPlayers()[0]?.onStatusChange?.('error');
+
+    await pressButton('Try again');
+
+    expect(await screen.findByRole('button', { name: 'Pause' })).toBeOnTheScreen();
+  });
+
   it('starts muted, and remembers an unmute after a restart', async () => {
     const { restartApp } = await openFeed(1);
     await waitUntil(() => expect(getPlayers()).toMatchObject([{ isMuted: true }]));

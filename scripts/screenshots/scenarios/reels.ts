@@ -57,6 +57,12 @@ const scenarios: Scenarios = {
     await captureScreen('share');
     await page.mouse.click(10, 10);
 
+    await page.route('**/dress.mp4', (route) => route.fulfill({ body: 'Not a video' }));
+    await swipeTo(page, 1);
+    await waitForText('This video didn’t load');
+    await swipeTo(page, 2);
+    await captureScreen('video-failed');
+
     await swipeTo(page, 100);
     await waitForText('That’s every reel within');
     await captureScreen('end');
@@ -77,9 +83,7 @@ const scenarios: Scenarios = {
     await captureScreen('mobile-data');
 
     await setOnline(false);
-    await pressButton(page, 'Play');
-    await waitForText('This video didn’t load');
-    await captureScreen('video-failed');
+    await captureScreen('offline');
 
     await setOnline(true);
     await navigateTo('/reel/missing');

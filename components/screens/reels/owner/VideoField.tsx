@@ -14,9 +14,8 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { ThemeScope } from '@/components/ui/ThemeScope';
 import { Touchable } from '@/components/ui/Touchable';
-import { MEGABYTE } from '@/domain/media/mediaFile';
 import type { ReelFiles } from '@/domain/reels/reelFiles';
-import { VIDEO_LIMITS } from '@/domain/reels/videoLimits';
+import { getMegabyteCount, VIDEO_LIMITS } from '@/domain/reels/videoLimits';
 import { type PickedReel, usePickReelFiles } from '@/hooks/reels/usePickReelFiles';
 import { usePlaybackConditions } from '@/hooks/reels/usePlaybackConditions';
 import { useServices } from '@/hooks/useServices';
@@ -87,8 +86,8 @@ export function VideoField({ picked, onPicked, error }: VideoFieldProps): ReactE
             <Text variant="title" isNumeric>
               {t('reels.editor.videoSummary', {
                 seconds: formatNumber(Math.round(picked.durationMs / 1000)),
-                megabytes: formatNumber(picked.byteCount / MEGABYTE, {
-                  maximumSignificantDigits: 2,
+                megabytes: formatNumber(getMegabyteCount(picked.byteCount), {
+                  maximumFractionDigits: 1,
                 }),
               })}
             </Text>
