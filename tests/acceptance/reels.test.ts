@@ -186,8 +186,11 @@ describe('playback', () => {
 
   it('loads a failed video again on retry', async () => {
     await openFeed(1);
-    await waitForPlayback('0.mp4');
-    getPlayers()[0]?.onStatusChange?.('error');
+    // The stand-in reports `ready` from an effect, which can follow the first error.
+    await waitUntil(() => {
+      getPlayers()[0]?.onStatusChange?.('error');
+      expect(screen.getByText('This video didn’t load')).toBeOnTheScreen();
+    });
 
     await pressButton('Try again');
 
