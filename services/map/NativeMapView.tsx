@@ -14,12 +14,13 @@ import {
 } from './regions';
 import { StaticMarker } from './StaticMarker';
 import type { MapViewProps } from './types';
+import { useRemountKey } from './useRemountKey';
 import { useStackedMarkers } from './useStackedMarkers';
 
 const ANIMATION_DURATION_MS = 350;
 const DASH_PATTERN = [6, 6];
 
-export function NativeMapView({
+function MapInstance({
   label,
   scheme,
   camera,
@@ -76,4 +77,10 @@ export function NativeMapView({
       ))}
     </MapView>
   );
+}
+
+export function NativeMapView(props: MapViewProps): ReactElement {
+  const markerKeys = props.markers?.map(({ key }) => key).sort();
+  const remountKey = useRemountKey(JSON.stringify([props.scheme, markerKeys]));
+  return <MapInstance key={remountKey} {...props} />;
 }
