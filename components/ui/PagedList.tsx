@@ -22,7 +22,7 @@ type ListQuery = QueryStatus &
 
 interface PagedListProps<Item> extends Pick<
   FlashListProps<Item>,
-  'numColumns' | 'getItemType' | 'ItemSeparatorComponent' | 'contentContainerStyle' | 'onScroll'
+  'getItemType' | 'ItemSeparatorComponent' | 'contentContainerStyle' | 'onScroll'
 > {
   query: ListQuery;
   /** `undefined` until the first page has loaded. */
