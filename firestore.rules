@@ -42,8 +42,19 @@ service cloud.firestore {
       return request.resource.data.keys().hasOnly(fieldNames);
     }
 
+    // The schemas count code points, whereas size() counts an emoji as two.
+    function countCodePoints(text) {
+      return text.replace('(?s).', '.').size();
+    }
+
+    // Removes what JavaScript's trim() does. The built-in one leaves non-ASCII spaces.
+    function trimText(text) {
+      return text.replace('^[\\t-\\r\\pZ\\x{FEFF}]+|[\\t-\\r\\pZ\\x{FEFF}]+$', '');
+    }
+
+    // Fails for a value that is not a string.
     function isText(value, minLength, maxLength) {
-      return value is string && value.trim().size() >= minLength && value.size() <= maxLength;
+      return countCodePoints(value) <= maxLength && countCodePoints(trimText(value)) >= minLength;
     }
 
     function isInRange(value, minimum, maximum) {
@@ -308,7 +319,7 @@ service cloud.firestore {
     // Moderation
 
     function isModerator() {
-      return request.auth.token.moderator == true;
+      return request.auth.token.moderator == true && !getProfile().isDeleting;
     }
 
     match /reports/{reportId} {
