@@ -38,6 +38,10 @@ export async function captureScreen(
     await page.emulateMedia({ colorScheme: theme });
     await waitForVisibleImages(page);
     await page.waitForTimeout(TRANSITION_DELAY_MS);
+    // On a busy machine, rendering the new theme can outlast the delay.
+    await page.evaluate(
+      'new Promise((resolve) => requestIdleCallback(resolve, { timeout: 3000 }))',
+    );
     const screenshotPath = path.join(outputDirectory, `${name}.${theme}.png`);
     await page.screenshot({ path: screenshotPath });
     screenshots.push({ name, theme, path: screenshotPath });
