@@ -9,6 +9,7 @@ import { runScript, ScriptError } from './processes/runScript';
 
 const PLATFORMS = ['android', 'ios'];
 const OUTPUT_DIRECTORY = resolveProjectPath('dist');
+const MAX_ANDROID_BYTE_COUNT = 8_500_000;
 const DEVELOPMENT_SOURCE_PATTERN = /^\/?(dev|tests|scripts|benchmarks)\//;
 
 function exportBundles(): Promise<number> {
@@ -21,7 +22,7 @@ function exportBundles(): Promise<number> {
   return superviseProcess(exportProcess);
 }
 
-/** Checks from the source map that the platform's bundle holds only production modules. */
+/** Checks the bundle's size, and from its source map that it holds only production modules. */
 async function checkBundle(platform: string): Promise<void> {
   const bundleDirectory = path.join(OUTPUT_DIRECTORY, '_expo/static/js', platform);
   const bundleName = (await readdir(bundleDirectory)).find((name) => name.endsWith('.hbc'));
@@ -39,6 +40,11 @@ async function checkBundle(platform: string): Promise<void> {
   }
 
   const { size } = await stat(bundlePath);
+  if (platform === 'android' && size > MAX_ANDROID_BYTE_COUNT) {
+    throw new ScriptError(
+      `The android bundle has ${size} bytes; the limit is ${MAX_ANDROID_BYTE_COUNT}.`,
+    );
+  }
   console.log(`${platform}: ${size} bytes of Hermes bytecode, no development modules`);
 }
 
