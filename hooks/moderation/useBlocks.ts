@@ -1,16 +1,16 @@
 import {
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
   useMutation,
   type UseMutationResult,
-  useQuery,
   useQueryClient,
-  type UseQueryResult,
 } from '@tanstack/react-query';
 
 import { followKeys } from '@/api/follows/follows';
 import {
   type BlockedStore,
   blockKeys,
-  fetchBlockedStores,
+  fetchBlockedStorePage,
   setBlock,
 } from '@/api/moderation/blocks';
 import { applyFollow } from '@/domain/follows/follow';
@@ -21,13 +21,17 @@ import { useBackend } from '@/hooks/useServices';
 export type { BlockedStore };
 
 /** Each visit reads the list again. An unblocked store leaves it without a read. */
-export function useBlockedStores(): UseQueryResult<BlockedStore[]> {
+export function useBlockedStores(): UseInfiniteQueryResult<BlockedStore[]> {
   const backend = useBackend();
   const { blockedStoreIds } = useProfile();
-  return useQuery({
+  return useInfiniteQuery({
     queryKey: blockKeys.list,
-    queryFn: () => fetchBlockedStores(backend, blockedStoreIds),
-    select: (stores) => stores.filter(({ id }) => blockedStoreIds.includes(id)),
+    // A refetch passes the first page's old parameter, so that page takes the current IDs.
+    queryFn: ({ pageParam }) => fetchBlockedStorePage(backend, pageParam ?? blockedStoreIds),
+    initialPageParam: null as string[] | null,
+    getNextPageParam: ({ remainingIds }) => (remainingIds.length > 0 ? remainingIds : null),
+    select: ({ pages }) =>
+      pages.flatMap((page) => page.items).filter(({ id }) => blockedStoreIds.includes(id)),
     gcTime: 0,
   });
 }
