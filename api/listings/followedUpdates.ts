@@ -3,7 +3,7 @@ import { collection, query, where } from 'firebase/firestore';
 import { fetchPage, type PageCursor } from '@/api/core/paging';
 import { MAX_DISJUNCTION_COUNT } from '@/api/core/reads';
 import { splitIntoChunks } from '@/domain/collections/chunk';
-import { findFollowedUpdates, UPDATE_COUNT } from '@/domain/listings/followedUpdates';
+import { findFollowedUpdates } from '@/domain/listings/followedUpdates';
 import { type Listing, listingSchema } from '@/domain/listings/listing';
 import { OFFER_LOOKAHEAD_MS } from '@/domain/listings/offerFeed';
 import type { Backend } from '@/services/backend/types';
@@ -15,7 +15,7 @@ export function fetchFollowedUpdates(
   now: number,
 ): Promise<Listing[]> {
   return findFollowedUpdates<PageCursor>(
-    (storeIds, cursor) =>
+    (storeIds, cursor, pageSize) =>
       fetchPage(
         backend,
         query(
@@ -23,7 +23,7 @@ export function fetchFollowedUpdates(
           where('storeId', 'in', storeIds),
           where('publishedAt', '<=', new Date(now + OFFER_LOOKAHEAD_MS)),
         ),
-        { schema: listingSchema, orderField: 'publishedAt', pageSize: UPDATE_COUNT, cursor },
+        { schema: listingSchema, orderField: 'publishedAt', pageSize, cursor },
       ),
     splitIntoChunks(followedStoreIds, MAX_DISJUNCTION_COUNT),
     now,

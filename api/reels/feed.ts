@@ -6,7 +6,6 @@ import { fetchListingsById } from '@/api/listings/listings';
 import { type Listing, reelListingSchema } from '@/domain/listings/listing';
 import {
   createFeedCursor,
-  FEED_PAGE_SIZE,
   type FeedCursor,
   type FeedPage,
   type FeedScope,
@@ -18,7 +17,7 @@ import type { Backend } from '@/services/backend/types';
 export type ReelFeedCursor = FeedCursor<PageCursor>;
 
 function createReelReader(backend: Backend): ReelReader<PageCursor> {
-  return (filter, cursor) =>
+  return (filter, cursor, pageSize) =>
     fetchPage(
       backend,
       query(
@@ -28,7 +27,7 @@ function createReelReader(backend: Backend): ReelReader<PageCursor> {
           ? where('storeId', 'in', filter.storeIds)
           : where('geohashPrefixes', 'array-contains-any', filter.geohashPrefixes),
       ),
-      { schema: reelListingSchema, orderField: 'createdAt', pageSize: FEED_PAGE_SIZE, cursor },
+      { schema: reelListingSchema, orderField: 'createdAt', pageSize, cursor },
     );
 }
 

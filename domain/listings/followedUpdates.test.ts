@@ -28,13 +28,13 @@ function sortNewestFirst(listings: Listing[]): Listing[] {
 }
 
 function createReader(listings: Listing[]): UpdateReader<number> {
-  return async (storeIds, cursor) => {
+  return async (storeIds, cursor, pageSize) => {
     const items = sortNewestFirst(listings)
       .filter(
         ({ storeId, createdAt }) => storeIds.includes(storeId) && createdAt < (cursor ?? Infinity),
       )
-      .slice(0, UPDATE_COUNT);
-    return { items, nextCursor: items[UPDATE_COUNT - 1]?.createdAt ?? null };
+      .slice(0, pageSize);
+    return { items, nextCursor: items[pageSize - 1]?.createdAt ?? null };
   };
 }
 

@@ -1,3 +1,4 @@
+import { getFirstReadSize } from '@/domain/collections/firstReadSize';
 import { getPublishedAt } from './publishedAt';
 import type { Listing } from './listing';
 import { isOfferImminentOrActive } from './offerFeed';
@@ -5,12 +6,13 @@ import { isOfferImminentOrActive } from './offerFeed';
 export const UPDATE_COUNT = 10;
 const MIN_UPDATES_PER_STORE = 3;
 /** Bounds the reads when the newest listings are nearly all expired offers. */
-const MAX_ROUND_COUNT = 6;
+const MAX_ROUND_COUNT = 7;
 
 /** Reads the next listings of `storeIds`, last published first. */
 export type UpdateReader<Cursor> = (
   storeIds: string[],
   cursor: Cursor | null,
+  pageSize: number,
 ) => Promise<{ items: Listing[]; nextCursor: Cursor | null }>;
 
 /** The unread part of one query's results, which is no newer than `oldestReadAt`. */
@@ -54,8 +56,12 @@ export async function findFollowedUpdates<Cursor>(
   }));
 
   for (let round = 0; round < MAX_ROUND_COUNT && scans.length > 0; round += 1) {
+    const pageSize = round === 0 ? getFirstReadSize(UPDATE_COUNT, scans.length) : UPDATE_COUNT;
     const pages = await Promise.all(
-      scans.map(async (scan) => ({ scan, ...(await readUpdates(scan.storeIds, scan.cursor)) })),
+      scans.map(async (scan) => ({
+        scan,
+        ...(await readUpdates(scan.storeIds, scan.cursor, pageSize)),
+      })),
     );
     const candidates = pages
       .flatMap(({ items }) => items)

@@ -32,7 +32,7 @@ function buildReels(distancesKm: number[], storeIndexes: number[]): ReelListing[
 }
 
 function createReader(reels: ReelListing[]): jest.MockedFunction<ReelReader<number>> {
-  return jest.fn(async (filter, cursor) => {
+  return jest.fn(async (filter, cursor, pageSize) => {
     const items = reels
       .filter((reel) => reel.createdAt < (cursor ?? Infinity))
       .filter((reel) =>
@@ -40,8 +40,8 @@ function createReader(reels: ReelListing[]): jest.MockedFunction<ReelReader<numb
           ? filter.storeIds.includes(reel.storeId)
           : filter.geohashPrefixes.some((prefix) => reel.geohash.startsWith(prefix)),
       )
-      .slice(0, FEED_PAGE_SIZE);
-    return { items, nextCursor: items[FEED_PAGE_SIZE - 1]?.createdAt ?? null };
+      .slice(0, pageSize);
+    return { items, nextCursor: items[pageSize - 1]?.createdAt ?? null };
   });
 }
 

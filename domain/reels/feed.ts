@@ -1,11 +1,12 @@
 import { splitIntoChunks } from '@/domain/collections/chunk';
+import { getFirstReadSize } from '@/domain/collections/firstReadSize';
 import { type Circle, isInCircle } from '@/domain/geo/coordinates';
 import { getCoveringPrefixes } from '@/domain/geo/geohashPrefixes';
 import type { ReelListing } from '@/domain/listings/listing';
 
 export const FEED_PAGE_SIZE = 10;
 /** Bounds a page's reads where nearly every reel that the queries return is outside the area. */
-export const MAX_ROUND_COUNT = 12;
+export const MAX_ROUND_COUNT = 14;
 
 export type ReelFilter = { storeIds: string[] } | { geohashPrefixes: string[] };
 
@@ -13,6 +14,7 @@ export type ReelFilter = { storeIds: string[] } | { geohashPrefixes: string[] };
 export type ReelReader<Cursor> = (
   filter: ReelFilter,
   cursor: Cursor | null,
+  pageSize: number,
 ) => Promise<{ items: ReelListing[]; nextCursor: Cursor | null }>;
 
 export interface FeedScope {
@@ -52,8 +54,10 @@ async function refillScan<Cursor>(
   readReels: ReelReader<Cursor>,
   { area, followedStoreIds }: FeedScope,
   { filter, cursor }: Scan<Cursor>,
+  scanCount: number,
 ): Promise<Scan<Cursor>> {
-  const { items, nextCursor } = await readReels(filter, cursor);
+  const pageSize = cursor === null ? getFirstReadSize(FEED_PAGE_SIZE, scanCount) : FEED_PAGE_SIZE;
+  const { items, nextCursor } = await readReels(filter, cursor, pageSize);
   const inArea = items.filter((reel) => isInCircle(reel, area));
   if ('geohashPrefixes' in filter) {
     const buffer = inArea.filter(({ storeId }) => !followedStoreIds.includes(storeId));
@@ -103,7 +107,9 @@ export async function findFeedPage<Cursor>(
       roundCount += 1;
       scans = await Promise.all(
         scans.map((scan) =>
-          emptyScans.includes(scan) ? refillScan(readReels, scope, scan) : scan,
+          emptyScans.includes(scan)
+            ? refillScan(readReels, scope, scan, currentScans.length)
+            : scan,
         ),
       );
     }
