@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 
-import { convertToDocuments, createRandom, generateCity } from '@/benchmarks/geo/cities';
 import { createMemoryRangeReader } from '@/benchmarks/geo/memoryRangeReader';
+import { convertToDocuments, generateCity } from '@/benchmarks/support/cities';
+import { createRandom } from '@/benchmarks/support/random';
 import { circleArbitrary, getPointsArbitrary } from '@/tests/support/geoArbitraries';
 
 import { type Coordinates, isInCircle } from './coordinates';
