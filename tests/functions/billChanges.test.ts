@@ -132,6 +132,14 @@ describe('rejectBill', () => {
     expect((await fetchTotals()).spending).toBe(218);
   });
 
+  it('deletes the bill when the store has been deleted', async () => {
+    await firestore.doc(`bills/${billId}`).update({ storeId: null });
+
+    await rejectBill(shopper, { billId });
+
+    expect((await firestore.doc(`bills/${billId}`).get()).exists).toBe(false);
+  });
+
   it('refuses anyone but the recipient', async () => {
     await expect(rejectBill(owner, { billId })).rejects.toMatchObject({ reason: 'bill_not_found' });
   });

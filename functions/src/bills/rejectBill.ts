@@ -7,6 +7,8 @@ import type { UserContext } from '../platform/callable';
 import { removeBillNotifications } from './notifyShopper';
 import { readSummaries, writeSummary } from './summaryDocuments';
 
+const REJECTED_FIELDS = { status: 'rejected', userId: null, shopperFirstName: null };
+
 /** Detaches a bill from the caller, who says that it is not theirs. The store keeps it. */
 export async function rejectBill(
   context: UserContext,
@@ -25,7 +27,9 @@ export async function rejectBill(
     const summaries =
       bill.status === 'issued' ? await readSummaries(firestore, transaction, bill) : [];
 
-    transaction.update(reference, { status: 'rejected', userId: null, shopperFirstName: null });
+    // Nobody could read or delete a bill that has neither party.
+    if (bill.storeId === null) transaction.delete(reference);
+    else transaction.update(reference, REJECTED_FIELDS);
     for (const summary of summaries) {
       writeSummary(transaction, summary, removeBillFromEntries(summary.entries, bill));
     }
