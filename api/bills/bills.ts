@@ -1,6 +1,5 @@
 import {
   collection,
-  doc,
   documentId,
   limit,
   orderBy,
@@ -13,11 +12,10 @@ import * as z from 'zod';
 
 import { fetchPage, type Page, type PageCursor } from '@/api/core/paging';
 import { PERSISTED_QUERY_OPTIONS } from '@/api/core/queryPersistence';
-import { isPermissionDenied } from '@/api/core/requests';
-import { type LiveQueryOptions, watchDocument, watchDocuments } from '@/api/core/subscriptions';
+import { type LiveQueryOptions, watchDocuments } from '@/api/core/subscriptions';
+import { watchPrivateDocument } from '@/api/core/watchPrivateDocument';
 import { type Bill, billSchema } from '@/domain/bills/bill';
 import { parseDocuments } from '@/domain/documents/conversion';
-import { idSchema } from '@/domain/documents/fields';
 import type { Backend } from '@/services/backend/types';
 
 import { billKeys, type BillScope } from './billKeys';
@@ -89,15 +87,6 @@ export async function fetchAllBills(backend: Backend, scope: BillScope): Promise
 export function getBillQuery(backend: Backend, billId: string): LiveQueryOptions<Bill | null> {
   return {
     queryKey: billKeys.detail(billId),
-    subscribe(onData, onError) {
-      if (!idSchema.safeParse(billId).success) {
-        onData(null);
-        return () => undefined;
-      }
-      const subscribe = watchDocument(backend, doc(backend.firestore, 'bills', billId), billSchema);
-      return subscribe(onData, (error) =>
-        isPermissionDenied(error) ? onData(null) : onError(error),
-      );
-    },
+    subscribe: watchPrivateDocument(backend, 'bills', billId, billSchema),
   };
 }

@@ -1,8 +1,6 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { billKeys } from '@/api/bills/billKeys';
-import { fetchInsight } from '@/api/bills/insights';
 import {
   getDaySummaryQuery,
   getMonthSummaryQuery,
@@ -16,7 +14,6 @@ import {
   type SpendingReport,
 } from '@/domain/bills/spendingReport';
 import type { SpendingSummary, SummaryEntry } from '@/domain/bills/summaries';
-import { type Insight, INSIGHT_MIN_BILL_COUNT } from '@/domain/insights/insight';
 import { useLiveQuery } from '@/hooks/core/useLiveQuery';
 import { useNow } from '@/hooks/core/useNow';
 import { useProfile } from '@/hooks/users/useProfile';
@@ -53,15 +50,4 @@ export function useSpendingReport(
     () => buildSpendingReport(summaries, { months, lastMonthKey }),
     [summaries, months, lastMonthKey],
   );
-}
-
-/** The model's text for `report`. It is requested again only when the period's bills change. */
-export function useInsight(report: SpendingReport): UseQueryResult<Insight | null> {
-  const backend = useBackend();
-  return useQuery({
-    queryKey: billKeys.insight(report, report.fingerprint),
-    queryFn: () => fetchInsight(backend, report),
-    enabled: report.billCount >= INSIGHT_MIN_BILL_COUNT,
-    staleTime: Infinity,
-  });
 }

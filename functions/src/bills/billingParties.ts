@@ -2,12 +2,13 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import { parseDocument } from '@/domain/documents/conversion';
 import { RefusalError } from '@/domain/refusal';
-import { type Store, storeSchema } from '@/domain/stores/store';
+import type { Store } from '@/domain/stores/store';
 import { MINUTE_MS } from '@/domain/time/durations';
 import { type User, userSchema } from '@/domain/users/user';
 
 import { requireStoreId, type UserContext } from '../platform/callable';
 import { checkRateLimit, type RateLimit } from '../platform/rateLimit';
+import { readStore } from '../stores/readStore';
 import { readBillCodeOwnerId } from '../users/billCodes';
 
 export const FAILED_LOOKUP_LIMIT: RateLimit = {
@@ -26,9 +27,9 @@ export function getFirstName({ displayName }: User): string {
 }
 
 async function readBillingStore(context: UserContext, transaction: Transaction): Promise<Store> {
-  const reference = context.firestore.collection('stores').doc(requireStoreId(context));
-  const store = parseDocument(await transaction.get(reference), storeSchema);
-  if (!store) throw new RefusalError('store_required', `Store ${reference.id} does not exist`);
+  const storeId = requireStoreId(context);
+  const store = await readStore(context.firestore, transaction, storeId);
+  if (!store) throw new RefusalError('store_required', `Store ${storeId} does not exist`);
   if (store.moderationStatus === 'hidden') {
     throw new RefusalError('billing_suspended', `Store ${store.id} has moderationStatus hidden`);
   }

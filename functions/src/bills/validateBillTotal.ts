@@ -1,4 +1,4 @@
-import { logger } from 'firebase-functions';
+import * as logger from 'firebase-functions/logger';
 
 import { type Bill, billSchema } from '@/domain/bills/bill';
 import { calculateBillTotal } from '@/domain/bills/totals';

@@ -1,4 +1,4 @@
-import { logger } from 'firebase-functions';
+import * as logger from 'firebase-functions/logger';
 import * as z from 'zod';
 
 import type { SpendingReport } from '@/domain/bills/spendingReport';

@@ -20,7 +20,8 @@ import { HOUR_MS } from '@/domain/time/durations';
 
 import type { UserContext } from '../platform/callable';
 import { checkRateLimit } from '../platform/rateLimit';
-import { readRequirement, readStore } from './documents';
+import { readStore } from '../stores/readStore';
+import { readRequirement } from './documents';
 
 /** Without it, posting and closing in a loop would flood every inbox nearby. */
 export const POSTING_RATE_LIMIT = { name: 'createRequirement', maxCount: 30, windowMs: HOUR_MS };

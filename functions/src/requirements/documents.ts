@@ -3,7 +3,6 @@ import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { parseDocument } from '@/domain/documents/conversion';
 import { RefusalError } from '@/domain/refusal';
 import { type Requirement, requirementSchema } from '@/domain/requirements/requirement';
-import { type Store, storeSchema } from '@/domain/stores/store';
 
 import type { SignedInContext } from '../platform/callable';
 
@@ -27,15 +26,6 @@ export async function readOwnRequirement(
     throw new RefusalError('requirement_missing', `The caller has no requirement ${requirementId}`);
   }
   return requirement;
-}
-
-export async function readStore(
-  firestore: Firestore,
-  transaction: Transaction,
-  storeId: string,
-): Promise<Store | null> {
-  const reference = firestore.collection('stores').doc(storeId);
-  return parseDocument(await transaction.get(reference), storeSchema);
 }
 
 export function updateRequirement(

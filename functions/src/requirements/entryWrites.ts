@@ -19,7 +19,8 @@ import { userSchema } from '@/domain/users/user';
 
 import { getNotificationReference, writeNotification } from '../notifications/writeNotification';
 import type { ServerContext } from '../platform/admin';
-import { readRequirement, readStore } from './documents';
+import { readStore } from '../stores/readStore';
+import { readRequirement } from './documents';
 
 export function deleteEntry(firestore: Firestore, transaction: Transaction, entryId: string): void {
   transaction.delete(firestore.collection('inboxEntries').doc(entryId));

@@ -7,7 +7,8 @@ import { getReplyState, requirementSchema } from '@/domain/requirements/requirem
 
 import { getNotificationReference, writeNotification } from '../notifications/writeNotification';
 import type { ServerContext } from '../platform/admin';
-import { readRequirement, readStore, updateRequirement } from './documents';
+import { readStore } from '../stores/readStore';
+import { readRequirement, updateRequirement } from './documents';
 import { reconcileEntry } from './entryWrites';
 import { processInBatches } from './processInBatches';
 

@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import type { SpendingReport } from '@/domain/bills/spendingReport';
 import { INSIGHT_MIN_BILL_COUNT } from '@/domain/insights/insight';
 import { computeObservations } from '@/domain/insights/observations';
-import { useInsight } from '@/hooks/bills/useSummaries';
+import { useInsight } from '@/hooks/bills/useInsight';
 import { formatInsightText, formatObservation } from '@/locales/formatInsights';
 
 /** The model's text, labelled as such, or else observations computed from the same totals. */
