@@ -51,3 +51,9 @@ export function useUnreadReplies(requirementId: string): Notification[] {
   const { id } = useProfile();
   return useLiveQuery(getUnreadRepliesQuery(useBackend(), id, requirementId)).data ?? [];
 }
+
+export function useUnreadBillNotifications(billId: string): Notification[] {
+  return useUnreadNotifications('bills').filter(
+    (notification) => 'billId' in notification && notification.billId === billId,
+  );
+}

@@ -1,21 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createBill, voidBill } from '@/api/bills/billActions';
-import { writeSampleBills } from '@/dev/seed/billDocuments';
 import { codeScannerStandIn } from '@/dev/standIns/codeScannerStandIn';
-import { filesStandIn } from '@/dev/standIns/filesStandIn';
-import { getMonthKey } from '@/domain/bills/calendarKeys';
-import type { BillRequest } from '@/domain/bills/endpoints';
-import { formatMoney } from '@/locales/format';
-import { formatMonthKey } from '@/locales/formatBills';
 import { billDraft } from '@/state/billDraft';
 import { getAdminFirestore } from '@/tests/support/adminSdk';
-import { buildBillRequest } from '@/tests/support/builders/bill';
+import { expectMonthTotal, sendBill } from '@/tests/support/billScreens';
 import { buildProduct } from '@/tests/support/builders/product';
 import { writeDocument } from '@/tests/support/documents';
 import { fillField, pressButton } from '@/tests/support/interactions';
-import { setNetworkType } from '@/tests/support/mocks/network';
 import { renderApp } from '@/tests/support/renderApp';
 import {
   createTestStoreOwner,
@@ -23,7 +14,6 @@ import {
   type TestStoreOwner,
   type TestUser,
 } from '@/tests/support/testUsers';
-import { waitUntil } from '@/tests/support/waitUntil';
 
 let owner: TestStoreOwner;
 let shopper: TestUser;
@@ -32,21 +22,8 @@ beforeEach(async () => {
   [owner, shopper] = await Promise.all([createTestStoreOwner(), createTestUser()]);
 });
 
-function sendBill(overrides: Partial<BillRequest> = {}) {
-  return createBill(owner.backend, buildBillRequest(shopper.user.billCode, overrides));
-}
-
 function fetchShopperBills() {
   return getAdminFirestore().collection('bills').where('userId', '==', shopper.userId).get();
-}
-
-async function expectMonthTotal(amount: number): Promise<void> {
-  const month = formatMonthKey(getMonthKey(new Date(), owner.store.timeZone));
-  await waitUntil(() =>
-    expect(screen.getByRole('heading', { name: month })).toHaveTextContent(
-      `${month}${formatMoney(amount, 'INR')}`,
-    ),
-  );
 }
 
 async function typeItem(name: string, quantity: string, price: string): Promise<void> {
@@ -71,15 +48,18 @@ describe('8. Bill round trip', () => {
 
     await renderApp({ signedInAs: shopper, path: '/bills' });
 
-    await expectMonthTotal(218);
+    await expectMonthTotal(owner.store, 218);
     expect(screen.getByRole('button', { name: /^Corner Bakery · ₹218/ })).toBeOnTheScreen();
   });
 });
 
 describe('9. Void bill', () => {
   it('drops the month total by 218 when the bill is voided within 24 h', async () => {
-    await sendBill({ items: [{ name: 'Sourdough loaf', qty: 1, unitPrice: 240 }], tax: 0 });
-    await sendBill();
+    await sendBill(owner, shopper, {
+      items: [{ name: 'Sourdough loaf', qty: 1, unitPrice: 240 }],
+      tax: 0,
+    });
+    await sendBill(owner, shopper);
     await renderApp({ signedInAs: owner, path: '/owner/bills' });
     await screen.findByText('₹458');
 
@@ -89,19 +69,19 @@ describe('9. Void bill', () => {
     await screen.findByText(/The store voided this bill/);
 
     await renderApp({ signedInAs: shopper, path: '/bills' });
-    await expectMonthTotal(240);
+    await expectMonthTotal(owner.store, 240);
     expect(screen.getByRole('button', { name: /^Corner Bakery · ₹218 · Void/ })).toBeOnTheScreen();
   });
 });
 
 describe('10. Insights minimum', () => {
   it('asks for more bills with 2 in the period, and shows generated text with a 3rd', async () => {
-    await sendBill();
-    await sendBill();
+    await sendBill(owner, shopper);
+    await sendBill(owner, shopper);
     await renderApp({ signedInAs: shopper, path: '/bills' });
     await screen.findByText('Add more bills to see insights');
 
-    await sendBill();
+    await sendBill(owner, shopper);
 
     expect(await screen.findByText('Written by AI')).toBeOnTheScreen();
     expect(screen.getByText(/^100% went on food.*₹654.*Corner Bakery/)).toBeOnTheScreen();
@@ -154,7 +134,7 @@ describe('Create Bill', () => {
     await renderApp({ signedInAs: owner, path: '/owner/bills/new' });
     await fillField('Shopper’s bill code', shopper.user.billCode);
     await typeItem('Bagel', '1', '80');
-    await sendBill({ idempotencyKey: billDraft.getValue()?.idempotencyKey });
+    await sendBill(owner, shopper, { idempotencyKey: billDraft.getValue()?.idempotencyKey });
 
     await pressButton('Send bill · ₹80.00');
     await screen.findByText(/Bill #1 went through/);
@@ -170,86 +150,5 @@ describe('Create Bill', () => {
     await pressButton('Scan QR code');
 
     expect(await screen.findByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
-  });
-});
-
-describe('Bills', () => {
-  it.each(['Fashion', 'Stride'])('narrows the list and its total to %s', async (filterName) => {
-    const shoeStoreOwner = await createTestStoreOwner({ name: 'Stride', category: 'fashion' });
-    await createBill(shoeStoreOwner.backend, buildBillRequest(shopper.user.billCode, { tax: 0 }));
-    await sendBill();
-    await renderApp({ signedInAs: shopper, path: '/bills' });
-    await expectMonthTotal(418);
-
-    await pressButton('Filter');
-    fireEvent.press(await screen.findByLabelText(filterName));
-
-    await expectMonthTotal(200);
-    expect(screen.queryByRole('button', { name: /^Corner Bakery · ₹218/ })).not.toBeOnTheScreen();
-  });
-
-  it('shows the month’s full total, and loads the bills past the first page', async () => {
-    const samples = Array.from({ length: 31 }, (_, index) => ({
-      store: owner.store,
-      shopper: shopper.user,
-      items: [{ name: 'Tea', qty: 1, unitPrice: 10 }],
-      taxPercent: null,
-      issuedAt: Date.now() - index,
-    }));
-    await writeSampleBills(getAdminFirestore(), samples);
-    await renderApp({ signedInAs: shopper, path: '/bills' });
-    await expectMonthTotal(310);
-    const getList = () => screen.UNSAFE_getByType(FlashList);
-
-    await waitUntil(() => {
-      getList().props.onEndReached();
-      expect(new Set(getList().props.data.map((row: { id: string }) => row.id)).size).toBe(32);
-    });
-  });
-
-  it('updates an open list when the store voids a bill', async () => {
-    const { id } = await sendBill();
-    await renderApp({ signedInAs: shopper, path: '/bills' });
-    await expectMonthTotal(218);
-
-    await voidBill(owner.backend, id);
-
-    await expectMonthTotal(0);
-  });
-
-  it('takes a rejected bill out of the history', async () => {
-    await sendBill();
-    await renderApp({ signedInAs: shopper, path: '/bills' });
-
-    await pressButton(/^Corner Bakery · ₹218/);
-    await pressButton('This isn’t my bill');
-    await pressButton('Remove bill');
-
-    expect(
-      await screen.findByText('No bills yet — show your bill code at a participating store'),
-    ).toBeOnTheScreen();
-  });
-
-  it('opens a bill from the list while offline', async () => {
-    await sendBill();
-    await renderApp({ signedInAs: shopper, path: '/bills' });
-    await expectMonthTotal(218);
-    setNetworkType('NONE');
-
-    await pressButton(/^Corner Bakery · ₹218/);
-
-    expect(await screen.findByText('2 × ₹100.00')).toBeOnTheScreen();
-  });
-
-  it('exports the bills as CSV', async () => {
-    await sendBill();
-    const shareText = jest.fn().mockResolvedValue(undefined);
-    const files = { ...filesStandIn, shareText };
-    await renderApp({ signedInAs: shopper, path: '/bills', services: { files } });
-
-    await pressButton('Export all bills as CSV');
-
-    await waitUntil(() => expect(shareText).toHaveBeenCalled());
-    expect(shareText.mock.calls[0][0].text).toContain('Butter croissant (2 × 100),18,218,218,INR');
   });
 });

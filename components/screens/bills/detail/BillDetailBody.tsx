@@ -13,6 +13,8 @@ import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import type { Bill } from '@/domain/bills/bill';
 import { useShareBillPdf } from '@/hooks/bills/useBillFiles';
+import { useMarkReadOnFocus } from '@/hooks/notifications/useMarkRead';
+import { useUnreadBillNotifications } from '@/hooks/notifications/useNotifications';
 import { useProfile } from '@/hooks/users/useProfile';
 
 import { ReceiptCard } from './ReceiptCard';
@@ -26,6 +28,7 @@ export function BillDetailBody({ bill }: { bill: Bill }): ReactElement {
   const profile = useProfile();
   const sharePdf = useShareBillPdf();
   const { status, storeId } = bill;
+  useMarkReadOnFocus(useUnreadBillNotifications(bill.id));
 
   return (
     <>
