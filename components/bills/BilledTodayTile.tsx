@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { StatTile } from '@/components/ui/StatTile';
 import { getDayKey } from '@/domain/bills/calendarKeys';
@@ -13,9 +14,11 @@ export function BilledTodayTile(): ReactElement {
   const { id, currency, timeZone } = useMyStore();
   const entries = useDayEntries(id, getDayKey(new Date(useNow()), timeZone));
   return (
-    <StatTile
-      label={t('bills.issued.billedToday')}
-      value={entries ? formatEntryTotals(entries, currency) : '–'}
-    />
+    <View className="flex-auto">
+      <StatTile
+        label={t('bills.issued.billedToday')}
+        value={entries ? formatEntryTotals(entries, currency) : '–'}
+      />
+    </View>
   );
 }
