@@ -1,6 +1,11 @@
-import { buildRequirement } from '@/tests/support/builders/requirement';
+import { buildRequirement, buildRequirementDraft } from '@/tests/support/builders/requirement';
 
-import { getReplyState, getRequirementStatus } from './requirement';
+import {
+  getReplyState,
+  getRequirementStatus,
+  matchesFormValues,
+  type RequirementFormValues,
+} from './requirement';
 
 describe('getRequirementStatus', () => {
   it.each([
@@ -25,5 +30,18 @@ describe('getReplyState', () => {
     const state = getReplyState(buildRequirement({ status, replyStoreIds: [...storeIds] }));
 
     expect(state).toEqual({ status: expectedStatus, replyCount: storeIds.length });
+  });
+});
+
+describe('matchesFormValues', () => {
+  it.each<[Partial<RequirementFormValues>, boolean]>([
+    [{}, true],
+    [{ text: 'Two dozen cupcakes' }, false],
+    [{ category: 'fashion' }, false],
+    [{ storeId: 'store' }, false],
+    [{ photoUrls: ['cake.jpg'] }, false],
+    [{ expiryDays: 7 }, false],
+  ])('with the changes %j returns %s', (changes, expected) => {
+    expect(matchesFormValues(buildRequirement(), buildRequirementDraft(changes))).toBe(expected);
   });
 });

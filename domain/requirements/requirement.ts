@@ -88,6 +88,20 @@ export function buildNewRequirement(
   };
 }
 
+/** False when a retry returns the requirement that an earlier version of the form posted. */
+export function matchesFormValues(
+  requirement: Requirement,
+  values: RequirementFormValues,
+): boolean {
+  return (
+    requirement.text === values.text &&
+    requirement.category === values.category &&
+    requirement.storeId === values.storeId &&
+    requirement.photoUrls.join() === values.photoUrls.join() &&
+    requirement.expiresAt - requirement.createdAt === values.expiryDays * DAY_MS
+  );
+}
+
 /** Returns the status at `now`, which the stored one follows only when the schedule has run. */
 export function getRequirementStatus(
   { status, expiresAt }: Requirement,

@@ -10,10 +10,15 @@ import {
 } from '@/api/requirements/requirements';
 import type { RadiusKm } from '@/domain/geo/searchArea';
 import { RefusalError } from '@/domain/refusal';
-import type { Requirement, RequirementFormValues } from '@/domain/requirements/requirement';
+import {
+  matchesFormValues,
+  type Requirement,
+  type RequirementFormValues,
+} from '@/domain/requirements/requirement';
 import { useSearchArea } from '@/hooks/location/useSearchArea';
 import { useBackend } from '@/hooks/useServices';
 import { getErrorMessage } from '@/locales/errorMessages';
+import { i18n } from '@/locales/i18n';
 import { showToast } from '@/state/toast';
 
 type RequirementMutation<Variables> = UseMutationResult<Requirement, Error, Variables>;
@@ -31,7 +36,12 @@ export function usePostRequirement(): RequirementMutation<RequirementFormValues>
   return useMutation({
     mutationFn: (values) =>
       createRequirement(backend, { ...values, id, lat: center.lat, lng: center.lng, radiusKm }),
-    onSuccess: (requirement) => queryClient.setQueryData(requirementKeys.detail(id), requirement),
+    onSuccess(requirement, values) {
+      queryClient.setQueryData(requirementKeys.detail(id), requirement);
+      if (!matchesFormValues(requirement, values)) {
+        showToast(i18n.t('requirements.form.earlierVersionPosted'), 'error');
+      }
+    },
     onError(error) {
       if (!isLimitRefusal(error)) showToast(getErrorMessage(error), 'error');
     },

@@ -39,6 +39,7 @@ export const requirements = {
     pickerEmpty: 'No such stores within {{radiusKm}} km.',
     pickerMore: 'Show more',
     expiry: 'Keep it open for',
+    earlierVersionPosted: 'Your first try had gone through, so your later changes aren’t in it.',
     limitTitle: 'You have {{count}} requests open',
     limitMessage: 'That’s the most at one time. Close one, and your new one is posted right away.',
   },
