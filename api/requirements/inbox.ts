@@ -23,7 +23,7 @@ const FILTER_FIELDS: Record<InboxFilter, Partial<InboxEntry>> = {
 export const inboxKeys = {
   list: (filter: InboxFilter, maxCount: number) => ['inbox', 'list', filter, maxCount] as const,
   entry: (entryId: string) => ['inbox', 'entry', entryId] as const,
-  replyRate: () => ['inbox', 'replyRate'] as const,
+  replyRate: (pendingIds: string[] | undefined) => ['inbox', 'replyRate', pendingIds] as const,
 };
 
 function queryEntries(backend: Backend, storeId: string, fields: Partial<InboxEntry>): Query {

@@ -11,20 +11,17 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { useUnreadNotifications } from '@/hooks/notifications/useNotifications';
-import { useInbox } from '@/hooks/requirements/useInbox';
+import { useInboxPreview } from '@/hooks/requirements/useInbox';
 import { joinDetails } from '@/locales/format';
 
 import { InboxEntryCard } from './InboxEntryCard';
 import { RequirementSkeleton } from './RequirementSkeleton';
 
-/** More than the one shown, since an expired or reported entry is filtered out after the read. */
-const PREVIEW_READ_COUNT = 5;
-
 /** The "People are asking" section of My Store: the newest unanswered entry. */
 export function InboxPreview(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
-  const list = useInbox('pending', PREVIEW_READ_COUNT);
+  const list = useInboxPreview();
   const unreadCount = useUnreadNotifications('inbox').length;
   const entry = list.items?.[0];
 

@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import {
   fetchReplyRate,
@@ -16,6 +16,9 @@ import { useNow } from '@/hooks/core/useNow';
 import { useMyStore } from '@/hooks/stores/useMyStore';
 import { useProfile } from '@/hooks/users/useProfile';
 import { useBackend } from '@/hooks/useServices';
+
+/** More than the one shown, since an expired or reported entry is filtered out after the read. */
+const PREVIEW_READ_COUNT = 5;
 
 function useIsReported(): (entry: InboxEntry) => boolean {
   const { reportedContentIds } = useProfile();
@@ -36,6 +39,11 @@ export function useInbox(filter: InboxFilter, initialCount?: number): LiveList<I
     (entry) => !isReported(entry) && (entry.isReplied || isEntryActive(entry, now)),
   );
   return { ...list, items };
+}
+
+/** The newest unanswered entries, for My Store. */
+export function useInboxPreview(): LiveList<InboxEntry> {
+  return useInbox('pending', PREVIEW_READ_COUNT);
 }
 
 type InboxEntryQuery = Pick<
@@ -62,11 +70,17 @@ export function useOwnReply(entry: InboxEntry): UseQueryResult<ReplyContent | nu
   });
 }
 
+/** Firestore has no live count, so it is counted again when the preview's entries change. */
 export function useReplyRate(): UseQueryResult<number | null> {
   const backend = useBackend();
   const store = useMyStore();
+  const pendingIds = useInboxPreview().items?.map(({ id }) => id);
   return useQuery({
-    queryKey: inboxKeys.replyRate(),
+    queryKey: inboxKeys.replyRate(pendingIds),
     queryFn: () => fetchReplyRate(backend, store.id, Date.now()),
+    enabled: pendingIds !== undefined,
+    placeholderData: keepPreviousData,
+    // The same IDs can recur, such as none, with another rate.
+    gcTime: 0,
   });
 }

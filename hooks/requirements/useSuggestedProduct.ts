@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 
 import { fetchSuggestedProduct, suggestionKeys } from '@/api/requirements/productSuggestion';
 import type { ProductListing } from '@/domain/listings/listing';
@@ -13,6 +14,8 @@ export function useSuggestedProduct({ text }: InboxEntry): ProductListing | null
   const { data = null } = useQuery({
     queryKey: suggestionKeys.product(text),
     queryFn: () => fetchSuggestedProduct(backend, store, text),
+    // My Store stays mounted while the owner edits a product; resubscribing refetches stale data.
+    subscribed: useIsFocused(),
   });
   return data;
 }

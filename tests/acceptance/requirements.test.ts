@@ -113,26 +113,96 @@ it('clears the unread badge once the shopper has opened the reply', async () => 
   expect(await screen.findByLabelText('Activity')).toBeOnTheScreen();
 });
 
-it("replies in one tap with the store's matching product", async () => {
-  const { owner, requirementId } = await createOpenRequirement();
-  const firestore = getAdminFirestore();
-  const fields = { title: 'Chocolate cake', price: 850, availability: 'limited' } as const;
-  const id = generateDocumentId(owner.backend);
-  await writeDocument(
-    firestore,
-    'products',
-    buildProduct({ ...fields, id, storeId: owner.store.id }),
-  );
+describe('the one-tap reply on My Store', () => {
+  async function openSuggestion() {
+    const { owner, requirementId } = await createOpenRequirement();
+    const firestore = getAdminFirestore();
+    const id = generateDocumentId(owner.backend);
+    const fields = { title: 'Chocolate cake', price: 850, availability: 'limited' } as const;
+    await writeDocument(
+      firestore,
+      'products',
+      buildProduct({ ...fields, id, storeId: owner.store.id }),
+    );
+    const waitForListedPrice = (price: number) =>
+      waitUntil(async () =>
+        expect((await firestore.doc(`listings/product_${id}`).get()).get('price')).toBe(price),
+      );
+    await waitForListedPrice(850);
+    await renderApp({ signedInAs: owner, path: '/my-store' });
+    await screen.findByText('₹850');
+    const replyReference = firestore.doc(`replies/${requirementId}_${owner.store.id}`);
+    return { replyReference, waitForListedPrice };
+  }
+
+  it("sends the matching product's price and availability", async () => {
+    const { replyReference } = await openSuggestion();
+
+    await pressButton('Reply with this');
+
+    await screen.findByText('Reply sent');
+    const reply = await replyReference.get();
+    expect(reply.data()).toMatchObject({ price: 850, availability: 'limited' });
+  });
+
+  it('updates the reply rate', async () => {
+    await openSuggestion();
+    await screen.findByText('0%');
+
+    await pressButton('Reply with this');
+
+    expect(await screen.findByText('100%')).toBeOnTheScreen();
+  });
+
+  it('offers the new price after the owner edits the product', async () => {
+    const { waitForListedPrice } = await openSuggestion();
+    await pressButton('Products');
+    await pressButton('Edit Chocolate cake');
+    await fillField('Price in INR', '900');
+    await pressButton('Save product');
+    await screen.findByLabelText('Edit Chocolate cake');
+    await waitForListedPrice(900);
+
+    await pressButton('Back');
+
+    await screen.findByText('From your products');
+    expect(await screen.findByText('₹900')).toBeOnTheScreen();
+  });
+});
+
+it('delivers a requirement with a photo to the store whose profile it was sent from', async () => {
+  const owner = await createTestStoreOwner({ category: 'fashion' });
+  const shopper = await createTestUser({ location: owner.location });
+  const { services } = await renderApp({ signedInAs: shopper, path: `/store/${owner.store.id}` });
+
+  await pressButton('Send requirement to this store');
+  await fillField('What you need', TEXT);
+  await pressButton('Choose photo');
+  await screen.findByLabelText('Remove photo 1');
+  await pressButton('Post requirement');
+  await screen.findByText('Fashion · sent to Corner Bakery');
+
+  const [requirement] = await readRequirements(shopper);
+  expect(await services.mediaStore.getStatus(requirement?.photoUrls[0])).toBe('uploaded');
+  await renderApp({ signedInAs: owner, path: '/owner/inbox' });
+  expect(await screen.findByLabelText('View photo 1')).toBeOnTheScreen();
+});
+
+it('closes a requirement and posts it again as a new one', async () => {
+  const shopper = await createTestUser();
+  await renderApp({ signedInAs: shopper, path: `/request/${await postRequirement(shopper)}` });
+
+  await pressButton('Close request');
+  await pressButton('Yes, close it');
+  await pressButton('Post again');
+  await pressButton('Post requirement');
+
   await waitUntil(async () =>
-    expect((await firestore.doc(`listings/product_${id}`).get()).exists).toBe(true),
+    expect(await readRequirements(shopper)).toMatchObject([
+      { text: TEXT, status: 'open' },
+      { text: TEXT, status: 'closed' },
+    ]),
   );
-  await renderApp({ signedInAs: owner, path: '/my-store' });
-
-  await pressButton('Reply with this');
-
-  await screen.findByText('Reply sent');
-  const reply = await firestore.doc(`replies/${requirementId}_${owner.store.id}`).get();
-  expect(reply.data()).toMatchObject({ price: 850, availability: 'limited' });
 });
 
 it('offers a wider radius when no store was reached', async () => {
