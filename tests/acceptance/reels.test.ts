@@ -2,8 +2,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { AppState, type AppStateStatus, Dimensions } from 'react-native';
 
 import { setFollow } from '@/api/follows/follows';
+import { setReaction } from '@/api/reactions/reactions';
 import { writeDocuments } from '@/dev/seed/writeDocuments';
 import { createMemoryMediaStore } from '@/dev/standIns/memoryMediaStore';
+import { VerticalPagerStandIn } from '@/dev/standIns/VerticalPagerStandIn';
 import { videoPickerStandIn, VideoPlayerStandIn } from '@/dev/standIns/videoStandIns';
 import { buildReelListing } from '@/domain/listings/buildListing';
 import { addIndexFields } from '@/domain/listings/indexFields';
@@ -113,6 +115,35 @@ it('Follow ordering: a followed store’s reel comes ahead of non-followed reels
     'Clip 0',
     'Clip 1',
   ]);
+});
+
+it('re-renders only the liked reel, and neither the pager nor the next reel', async () => {
+  const { store, location } = await createTestStoreOwner();
+  const shopper = await createTestUser({ location });
+  const sourceId = `${store.id}0`;
+  await writeReelListings(store, 3);
+  const reel = buildReel({ id: sourceId, storeId: store.id, videoUrl: '0.mp4' });
+  await writeDocuments(getAdminFirestore(), 'reels', [reel]);
+  await setReaction(shopper.backend, 'save', { type: 'reel', sourceId }, true);
+  const services = {
+    VerticalPager: jest.fn(VerticalPagerStandIn),
+    VideoPlayer: jest.fn(VideoPlayerStandIn),
+  };
+  await renderApp({ signedInAs: shopper, path: '/reels', services });
+  // One query loads the reactions of every mounted reel, so nothing is loading after this.
+  await screen.findByText('Saved');
+  await waitUntil(() => screen.UNSAFE_getByProps({ uri: '0.mp4', isPlaying: true }));
+  services.VerticalPager.mockClear();
+  services.VideoPlayer.mockClear();
+
+  await pressButton('Like');
+
+  const storedReel = getAdminFirestore().doc(`reels/${sourceId}`);
+  await waitUntil(async () => expect((await storedReel.get()).get('likeCount')).toBe(1));
+  await screen.findByRole('button', { name: 'Like, 1 like', selected: true });
+  const renderedUris = services.VideoPlayer.mock.calls.map(([{ uri }]) => uri);
+  expect(new Set(renderedUris)).toEqual(new Set(['0.mp4']));
+  expect(services.VerticalPager).not.toHaveBeenCalled();
 });
 
 describe('playback', () => {
