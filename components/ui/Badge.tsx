@@ -23,7 +23,11 @@ interface BadgeProps {
 export function Badge({ label, tone = 'muted', className }: BadgeProps): ReactElement {
   return (
     <View
-      className={mergeClassNames('shrink rounded-full px-2 py-0.5', TINT_CLASSES[tone], className)}
+      className={mergeClassNames(
+        'max-w-full shrink rounded-full px-2 py-0.5',
+        TINT_CLASSES[tone],
+        className,
+      )}
     >
       <Text variant="captionStrong" tone={tone} numberOfLines={1}>
         {label}

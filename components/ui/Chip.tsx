@@ -31,7 +31,7 @@ export function Chip({
       label={accessibilityLabel}
       aria-selected={isSelected}
       onPress={() => onPress()}
-      className="min-h-touch max-w-full justify-center"
+      className="min-h-touch max-w-72 justify-center"
     >
       <View
         className={mergeClassNames(

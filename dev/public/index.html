@@ -20,6 +20,12 @@
     display: flex;
   }
 
+  /* Text and icons get React Native's flex defaults, which react-native-web gives only to views. */
+  :where(#root) :where([dir='auto'], svg) {
+    min-width: 0;
+    flex-shrink: 0;
+  }
+
   /* A phone draws no focus ring. */
   * {
     outline: none;

@@ -36,7 +36,7 @@ export const reels = {
     liveCount: '{{count}} live',
     noCaption: 'No caption',
     likeCount_one: '{{count}} like',
-    likeCount_other: '{{count}} likes',
+    likeCount_other: '{{count, number}} likes',
     statuses: {
       uploading: 'Uploading',
       processing: 'Processing',

@@ -26,6 +26,12 @@ async function waitForVisibleImages(page: Page): Promise<void> {
   );
 }
 
+/** Chromium reports the change at the next frame, and drops it if the app reads the scheme first. */
+async function setTheme(page: Page, theme: Theme | undefined): Promise<void> {
+  await page.emulateMedia({ colorScheme: theme });
+  await page.evaluate('new Promise(requestAnimationFrame)');
+}
+
 /** Writes `<name>.<theme>.png` for each theme, by switching the emulated colour scheme. */
 export async function captureScreen(
   page: Page,
@@ -35,17 +41,13 @@ export async function captureScreen(
 ): Promise<Screenshot[]> {
   const screenshots: Screenshot[] = [];
   for (const theme of themes) {
-    await page.emulateMedia({ colorScheme: theme });
+    await setTheme(page, theme);
     await waitForVisibleImages(page);
     await page.waitForTimeout(TRANSITION_DELAY_MS);
-    // On a busy machine, rendering the new theme can outlast the delay.
-    await page.evaluate(
-      'new Promise((resolve) => requestIdleCallback(resolve, { timeout: 3000 }))',
-    );
     const screenshotPath = path.join(outputDirectory, `${name}.${theme}.png`);
     await page.screenshot({ path: screenshotPath });
     screenshots.push({ name, theme, path: screenshotPath });
   }
-  await page.emulateMedia({ colorScheme: themes[0] });
+  await setTheme(page, themes[0]);
   return screenshots;
 }

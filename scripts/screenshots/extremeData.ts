@@ -39,6 +39,7 @@ export async function writeExtremeData({ firestore, createUser }: Preview): Prom
     radiusKm: 25,
   });
   const neighbor = await createUser({ storeId: 'other' });
+  const sampleReel = await firestore.doc('reels/sampleReel1').get();
   const title = buildText(PRODUCT_TITLE_MAX_LENGTH);
   const sides = [
     { storeId: 'own', ownerId: account.id, shopperId: neighbor.id },
@@ -64,7 +65,9 @@ export async function writeExtremeData({ firestore, createUser }: Preview): Prom
     await writeDocuments(firestore, 'offers', [
       buildOffer({ ...item, title, discountText: buildText(OFFER_DISCOUNT_TEXT_MAX_LENGTH) }),
     ]);
-    await writeDocuments(firestore, 'reels', [buildReel({ ...item, caption: buildText(200) })]);
+    await writeDocuments(firestore, 'reels', [
+      buildReel({ ...item, videoUrl: sampleReel.get('videoUrl'), caption: buildText(200) }),
+    ]);
     await writeDocuments(firestore, 'requirements', [
       buildRequirement({
         id: storeId,

@@ -37,7 +37,7 @@ function MyStoreHome(): ReactElement {
       <MyStoreHeader store={store} />
       <ScrollBody onRefresh={refreshActiveQueries}>
         <HiddenStoreNotice store={store} />
-        <View className="flex-row gap-2">
+        <View className="flex-row flex-wrap gap-2">
           <StatTile value={formatNumber(store.followerCount)} label={t('stores.home.followers')} />
           <BilledTodayTile />
           <ReplyRateTile />

@@ -11,6 +11,9 @@ import { isRequirementActive, type Requirement } from '@/domain/requirements/req
 import { joinDetails } from '@/locales/format';
 import { i18n } from '@/locales/i18n';
 
+/** Longer text at heading size would push the replies off the screen. */
+const MAX_HEADING_LENGTH = 140;
+
 interface RequestSummaryProps {
   requirement: Requirement;
   now: number;
@@ -31,7 +34,11 @@ export function RequestSummary({ requirement, now }: RequestSummaryProps): React
   return (
     <View className="gap-2.5">
       <RequirementStatusLine requirement={requirement} now={now} />
-      <Text variant="quote" selectable className="text-heading">
+      <Text
+        variant="quote"
+        selectable
+        className={text.length > MAX_HEADING_LENGTH ? 'text-body' : 'text-heading'}
+      >
         {text}
       </Text>
       <RequirementPhotos urls={photoUrls} category={category} />

@@ -43,7 +43,6 @@ const scenarios: Scenarios = {
       bill: `/bill/${bills.docs[0]?.id}`,
       activity: '/activity',
       profile: '/profile',
-      following: '/following',
       'owner-products': '/owner/products',
       'owner-offers': '/owner/offers',
       'owner-reels': '/owner/reels',

@@ -42,8 +42,8 @@ export function SpendingCard({ report, onChangePeriod }: SpendingCardProps): Rea
 
   return (
     <Card className="gap-3">
-      <View className="flex-row items-start justify-between gap-2">
-        <View accessible aria-live="polite" className="flex-1">
+      <View className="flex-row flex-wrap items-start justify-between gap-2">
+        <View accessible aria-live="polite" className="max-w-full">
           <Text variant="label" tone="muted" numberOfLines={1}>
             {month
               ? t('bills.chart.spentIn', {
