@@ -1,28 +1,15 @@
+import { foldLetters } from '@/domain/text/foldLetters';
+
 import { formatSearchKeys, type Locality } from './locality';
 
 export const LOCALITY_QUERY_MAX_LENGTH = 100;
 const MAX_RESULT_COUNT = 12;
 const MAX_NAME_WORD_COUNT = 5;
 
-/** Letters that have no decomposition into a base letter and an accent. */
-const LETTER_REPLACEMENTS: Record<string, string> = {
-  ß: 'ss',
-  æ: 'ae',
-  œ: 'oe',
-  ø: 'o',
-  ł: 'l',
-  đ: 'd',
-  ð: 'd',
-  ı: 'i',
-};
-
 /** Reduces a name to what people type: lower case, without Latin accents or punctuation. */
 export function foldPlaceName(text: string): string {
-  return text
-    .normalize('NFKD')
-    .toLowerCase()
+  return foldLetters(text)
     .replace(/[\u0300-\u036f'‘’ʻʼ`]/g, '')
-    .replace(/[ßæœøłđðı]/g, (letter) => LETTER_REPLACEMENTS[letter] ?? letter)
     .replace(/[\s\-–.,/()|]+/g, ' ')
     .replace(/\bsaint\b/g, 'st')
     .trim();

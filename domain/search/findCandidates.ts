@@ -1,3 +1,4 @@
+import { removeDuplicates } from '@/domain/collections/removeDuplicates';
 import type { GeohashRange } from '@/domain/geo/geohashRanges';
 import { findNearest } from '@/domain/geo/nearest';
 
@@ -36,8 +37,10 @@ interface Candidates {
 }
 
 function mergeCandidates(parts: Candidates[]): Candidates {
-  const entries = parts.flatMap(({ listings }) => listings.map((item) => [item.id, item] as const));
-  return { listings: [...new Map(entries).values()], hasMore: parts.some((part) => part.hasMore) };
+  return {
+    listings: removeDuplicates(parts.flatMap((part) => part.listings)),
+    hasMore: parts.some((part) => part.hasMore),
+  };
 }
 
 /** Reads the listings of a selector that is known to have fewer than `limit`. */

@@ -1,17 +1,8 @@
 import { stemmer } from 'stemmer';
 
-import { STOP_WORDS } from './stopWords';
+import { foldLetters } from '@/domain/text/foldLetters';
 
-/** Latin letters that Unicode does not decompose into a base letter and an accent. */
-const LETTER_REPLACEMENTS: Record<string, string> = {
-  ß: 'ss',
-  æ: 'ae',
-  œ: 'oe',
-  ø: 'o',
-  ł: 'l',
-  đ: 'd',
-  ı: 'i',
-};
+import { STOP_WORDS } from './stopWords';
 
 /** Han ideographs. Each is a unit of meaning, so each is one word. */
 const IDEOGRAPHS = '\\u3400-\\u9fff';
@@ -24,10 +15,7 @@ const UNSPACED_PATTERN = new RegExp(`^[${UNSPACED_LETTERS}]`);
 
 /** Folds case and width, and strips accents from Latin letters only: elsewhere marks are vowels. */
 export function normalizeText(text: string): string {
-  return text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[ßæœøłđı]/g, (letter) => LETTER_REPLACEMENTS[letter] ?? letter)
+  return foldLetters(text)
     .replace(/([a-z])[\u0300-\u036f]+/g, '$1')
     .replace(/['’\u00ad\u200c\u200d]/g, '')
     .normalize('NFC');

@@ -1,6 +1,7 @@
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
+import { getPageItems } from '@/api/core/pageItems';
 import { fetchNearbyStores, nearbyStoreKeys } from '@/api/discover/nearbyStores';
 import { containsCircle } from '@/domain/geo/coordinates';
 import { NEAREST_PAGE_SIZE, type NearestCursor } from '@/domain/geo/nearest';
@@ -37,12 +38,11 @@ export function useNearbyStores(filters: StoreFilters): NearbyStores {
   });
   const { data, dataUpdatedAt } = query;
   const loadedList = useMemo(
-    () =>
-      data && { area, stores: data.pages.flatMap(({ items }) => items), loadedAt: dataUpdatedAt },
+    () => data && { area, stores: getPageItems(data), loadedAt: dataUpdatedAt },
     [area, data, dataUpdatedAt],
   );
 
-  // The persisted list stands in while the same area loads, and for any area that cannot load.
+  // The persisted list is shown while the same area loads, and for any area that cannot load.
   const lastList = useLastStoreList(hasActiveFilter(filters) ? undefined : loadedList);
   const isSameList = lastList && !hasActiveFilter(filters) && containsCircle(lastList.area, area);
   const list = loadedList ?? (isSameList || !isOnline || query.isError ? lastList : undefined);

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import { removeDuplicates } from '@/domain/collections/removeDuplicates';
 import { isInCircle } from '@/domain/geo/coordinates';
 import { sortByDistance } from '@/domain/geo/nearest';
 import type { Store } from '@/domain/stores/store';
@@ -17,8 +18,7 @@ export function useVisibleStores(stores: Store[] | undefined, filters: StoreFilt
   const isContentAllowed = useContentFilter();
   const now = useNow();
   return useMemo(() => {
-    const uniqueStores = [...new Map(stores?.map((store) => [store.id, store])).values()];
-    return sortByDistance(uniqueStores, area.center).filter(
+    return sortByDistance(removeDuplicates(stores ?? []), area.center).filter(
       (store) =>
         isInCircle(store, area) &&
         isContentAllowed(store.id) &&

@@ -1,5 +1,6 @@
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 
+import { getPageItems } from '@/api/core/pageItems';
 import { PAGING_OPTIONS } from '@/api/core/paging';
 import { fetchFollowedStorePage, type FollowedStore, followKeys } from '@/api/follows/follows';
 import { useProfile } from '@/hooks/users/useProfile';
@@ -14,6 +15,6 @@ export function useFollowedStores(): UseInfiniteQueryResult<FollowedStore[]> {
     ...PAGING_OPTIONS,
     queryKey: followKeys.list,
     queryFn: ({ pageParam }) => fetchFollowedStorePage(backend, userId, pageParam),
-    select: ({ pages }) => pages.flatMap((page) => page.items),
+    select: getPageItems,
   });
 }

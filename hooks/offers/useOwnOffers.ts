@@ -8,6 +8,7 @@ import {
 } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { getPageItems } from '@/api/core/pageItems';
 import { PAGING_OPTIONS } from '@/api/core/paging';
 import { generateDocumentId } from '@/api/core/writes';
 import {
@@ -19,6 +20,7 @@ import {
   type OfferList,
   updateOffer,
 } from '@/api/offers/offers';
+import { removeDuplicates } from '@/domain/collections/removeDuplicates';
 import {
   getOfferPhase,
   type Offer,
@@ -37,7 +39,7 @@ function useOfferList(list: OfferList, enabled: boolean): UseInfiniteQueryResult
     ...PAGING_OPTIONS,
     queryKey: offerKeys.list(storeId, list),
     queryFn: ({ pageParam }) => fetchOfferPage(backend, storeId, list, pageParam),
-    select: ({ pages }) => pages.flatMap((page) => page.items),
+    select: getPageItems,
     enabled,
   });
 }
@@ -54,8 +56,7 @@ export function useOwnOffers(phase: OfferPhase): {
   const now = useNow(currentOffers.flatMap(({ startsAt, endsAt }) => [startsAt, endsAt]));
 
   const query = phase === 'expired' ? expiredQuery : currentQuery;
-  const loadedOffers = [...(expiredQuery.data ?? []), ...currentOffers];
-  const offers = [...new Map(loadedOffers.map((offer) => [offer.id, offer])).values()]
+  const offers = removeDuplicates([...(expiredQuery.data ?? []), ...currentOffers])
     .filter((offer) => getOfferPhase(offer, now) === phase)
     .sort((first, second) => {
       if (phase === 'scheduled') return first.startsAt - second.startsAt;

@@ -1,11 +1,6 @@
-import {
-  type InfiniteData,
-  useMutation,
-  useMutationState,
-  useQueryClient,
-} from '@tanstack/react-query';
+import { useMutation, useMutationState, useQueryClient } from '@tanstack/react-query';
 
-import type { Page } from '@/api/core/paging';
+import { createPageUpdater } from '@/api/core/pageItems';
 import { productKeys } from '@/api/products/productKeys';
 import { updateProduct } from '@/api/products/productWrites';
 import type { Availability } from '@/domain/products/availability';
@@ -18,15 +13,6 @@ import { playSelectionHaptic } from '@/services/haptics';
 const MUTATION_KEY = ['productAvailability'];
 
 type AvailabilityChange = Pick<Product, 'id' | 'availability'>;
-type ProductPages = InfiniteData<Page<Product>>;
-
-function applyChange(data: ProductPages, change: AvailabilityChange): ProductPages {
-  const pages = data.pages.map((page) => ({
-    ...page,
-    items: page.items.map((item) => (item.id === change.id ? { ...item, ...change } : item)),
-  }));
-  return { ...data, pages };
-}
 
 /**
  * Returns a product's availability, and its setter. A change shows while it is being written, so
@@ -44,9 +30,11 @@ export function useAvailability(product: Product): [Availability, (value: Availa
     mutationFn: ({ id, availability }: AvailabilityChange) =>
       updateProduct(backend, store, id, { availability }),
     onSuccess(_result, change) {
-      queryClient.setQueriesData<ProductPages>(
+      queryClient.setQueriesData(
         { queryKey: productKeys.lists(store.id) },
-        (data) => data && applyChange(data, change),
+        createPageUpdater<Product>((items) =>
+          items.map((item) => (item.id === change.id ? { ...item, ...change } : item)),
+        ),
       );
       markStale();
     },

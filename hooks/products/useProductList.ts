@@ -1,11 +1,11 @@
 import {
-  type InfiniteData,
   keepPreviousData,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 
-import { type Page, PAGING_OPTIONS } from '@/api/core/paging';
+import { getPageItems } from '@/api/core/pageItems';
+import { PAGING_OPTIONS } from '@/api/core/paging';
 import { productKeys } from '@/api/products/productKeys';
 import { fetchProductPage, searchProducts } from '@/api/products/productReads';
 import type { Product } from '@/domain/products/product';
@@ -14,11 +14,6 @@ import { useMyStore } from '@/hooks/stores/useMyStore';
 import { useBackend } from '@/hooks/useServices';
 
 const SEARCH_DELAY_MS = 250;
-
-function selectProducts({ pages }: InfiniteData<Page<Product>>): Product[] {
-  const products = pages.flatMap((page) => page.items);
-  return [...new Map(products.map((product) => [product.id, product])).values()];
-}
 
 /** The owner's products that match `searchText` as it is typed, or all of them, newest first. */
 export function useProductList(searchText: string): UseInfiniteQueryResult<Product[]> {
@@ -32,7 +27,7 @@ export function useProductList(searchText: string): UseInfiniteQueryResult<Produ
       text === ''
         ? fetchProductPage(backend, storeId, pageParam)
         : searchProducts(backend, storeId, text, pageParam),
-    select: selectProducts,
+    select: getPageItems,
     placeholderData: keepPreviousData,
   });
 }

@@ -1,6 +1,6 @@
-import { type InfiniteData, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 
-import type { Page } from '@/api/core/paging';
+import { createPageUpdater } from '@/api/core/pageItems';
 import { fetchReactionState, reactionKeys, setReaction } from '@/api/reactions/reactions';
 import type { SavedItem } from '@/api/reactions/saved';
 import { getListingId, type ListingTarget } from '@/domain/listings/listing';
@@ -62,16 +62,9 @@ export function useSaveToggle(target: ListingTarget, isConfirmedActive: boolean)
   const savedLists = { queryKey: reactionKeys.savedLists };
 
   function removeFromSavedLists(): void {
-    queryClient.setQueriesData<InfiniteData<Page<SavedItem>>>(
+    queryClient.setQueriesData(
       savedLists,
-      (data) =>
-        data && {
-          ...data,
-          pages: data.pages.map((page) => ({
-            ...page,
-            items: page.items.filter(({ id }) => id !== listingId),
-          })),
-        },
+      createPageUpdater<SavedItem>((items) => items.filter(({ id }) => id !== listingId)),
     );
   }
 

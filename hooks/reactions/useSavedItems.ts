@@ -1,5 +1,6 @@
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 
+import { getPageItems } from '@/api/core/pageItems';
 import { PAGING_OPTIONS } from '@/api/core/paging';
 import { PERSISTED_QUERY_OPTIONS } from '@/api/core/queryPersistence';
 import { reactionKeys } from '@/api/reactions/reactions';
@@ -29,7 +30,7 @@ function useSavedQuery(
     ...PERSISTED_QUERY_OPTIONS,
     queryKey: reactionKeys.savedList(type),
     queryFn: ({ pageParam }) => fetchSavedPage(backend, userId, type, pageParam),
-    select: ({ pages }) => pages.flatMap((page) => page.items),
+    select: getPageItems,
     enabled: isEnabled,
   });
 }
