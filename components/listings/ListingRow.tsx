@@ -81,7 +81,7 @@ interface UnavailableRowProps {
   toggle: Toggle;
 }
 
-/** Stands for an item that has been hidden or deleted. */
+/** The row of an item that has been hidden or deleted. */
 export function UnavailableRow({ detail, toggle }: UnavailableRowProps): ReactElement {
   const { t } = useTranslation();
   return (

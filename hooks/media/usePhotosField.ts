@@ -16,7 +16,7 @@ export interface PhotosFieldOptions {
    * leaving the form removes its uploads; afterwards the server removes those that are unused.
    */
   isSubmitted: boolean;
-  /** Reports whether a photo is still uploading, so that the form can hold back its submit. */
+  /** Reports whether a photo is still uploading, so that the form can disable its submit. */
   onUploadingChange: (isUploading: boolean) => void;
 }
 

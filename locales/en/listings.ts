@@ -46,7 +46,6 @@ export const listings = {
     loadFailed: 'Offers didn’t load.',
     emptyTitle: 'No offers within {{radiusKm}} km *right now*',
     emptyMessage: 'Stores post new offers all the time. Check back soon.',
-    widenRadius: 'Look within {{radiusKm}} km',
   },
   updates: {
     title: 'From stores *you follow*',

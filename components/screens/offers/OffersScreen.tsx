@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { OfferCard } from '@/components/listings/OfferCard';
 import { OfferListSkeleton } from '@/components/listings/OfferListSkeleton';
-import { Button } from '@/components/ui/Button';
+import { WidenAreaActions } from '@/components/location/WidenAreaActions';
 import { CategoryChips } from '@/components/ui/CategoryChips';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -15,25 +15,17 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { categorySchema } from '@/domain/stores/category';
 import { useNearbyOffers } from '@/hooks/listings/useDiscoverListings';
 import { useSearchArea } from '@/hooks/location/useSearchArea';
-import { useWidenRadius } from '@/hooks/location/useWidenRadius';
 
 function NoOffers(): ReactElement {
   const { t } = useTranslation();
   const { radiusKm } = useSearchArea();
-  const { widerRadiusKm, widenRadius, isPending } = useWidenRadius();
   return (
     <EmptyState
       icon={Tag}
       title={t('listings.offers.emptyTitle', { radiusKm })}
       message={t('listings.offers.emptyMessage')}
     >
-      {widerRadiusKm !== null && (
-        <Button
-          label={t('listings.offers.widenRadius', { radiusKm: widerRadiusKm })}
-          onPress={widenRadius}
-          isLoading={isPending}
-        />
-      )}
+      <WidenAreaActions />
     </EmptyState>
   );
 }
@@ -45,7 +37,7 @@ export function OffersScreen(): ReactElement {
   const { query, listings, now } = useNearbyOffers(category);
 
   return (
-    <Screen>
+    <Screen dataUpdatedAt={query.dataUpdatedAt}>
       <ScreenHeader title={t('listings.offers.title')} />
       <ChipRow>
         <Chip

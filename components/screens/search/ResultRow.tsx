@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
+import { GridRow } from '@/components/listings/GridRow';
 import { OfferCard } from '@/components/listings/OfferCard';
 import { ProductCard } from '@/components/listings/ProductCard';
 import { StoreCard } from '@/components/stores/StoreCard';
@@ -47,14 +47,8 @@ function ResultCard({ type, entry: { hit, productCount }, now }: ResultCardProps
 
 export function ResultRow({ row, now }: { row: Row; now: number }): ReactElement {
   const { type, entries } = row;
-  return (
-    <View className="flex-row gap-3">
-      {entries.map((entry) => (
-        <View key={entry.id} className="flex-1">
-          <ResultCard type={type} entry={entry} now={now} />
-        </View>
-      ))}
-      {entries.length < COLUMN_COUNTS[type] && <View className="flex-1" />}
-    </View>
-  );
+  const cells = entries.map((entry) => (
+    <ResultCard key={entry.id} type={type} entry={entry} now={now} />
+  ));
+  return <GridRow columnCount={COLUMN_COUNTS[type]} cells={cells} />;
 }

@@ -1,10 +1,9 @@
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Locality } from '@/domain/localities/locality';
 import { getStoreChanges } from '@/domain/stores/storeForm';
-import { useGoBack } from '@/hooks/core/useGoBack';
-import { showToast } from '@/hooks/core/useToast';
+import { useCloseEditor } from '@/hooks/catalogue/useCloseEditor';
 import { useMyStore } from '@/hooks/stores/useMyStore';
 import { useUpdateStore } from '@/hooks/stores/useStoreMutations';
 
@@ -13,18 +12,10 @@ import { StoreEditor } from './StoreEditor';
 
 function EditStoreForm({ localities }: { localities: Locality[] }): ReactElement {
   const { t } = useTranslation();
-  const goBack = useGoBack();
   // Changes are measured against the store as the form first showed it.
   const [initialStore] = useState(useMyStore());
   const updateStore = useUpdateStore(initialStore.id);
-
-  const closeEditor = useEffectEvent(() => {
-    showToast(t('stores.editor.saved'));
-    goBack();
-  });
-  useEffect(() => {
-    if (updateStore.isSuccess) closeEditor();
-  }, [updateStore.isSuccess]);
+  useCloseEditor(updateStore.isSuccess, t('stores.editor.saved'));
 
   return (
     <StoreEditor

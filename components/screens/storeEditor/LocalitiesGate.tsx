@@ -12,7 +12,7 @@ interface LocalitiesGateProps {
   children: (localities: Locality[]) => ReactElement;
 }
 
-/** Holds the store form back until the localities, which give its defaults, have loaded. */
+/** Renders the store form once the localities, which give its defaults, have loaded. */
 export function LocalitiesGate({ title, children }: LocalitiesGateProps): ReactElement {
   const query = useLocalities();
   if (query.data) return children(query.data);

@@ -1,7 +1,7 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 
+import { GridRow } from '@/components/listings/GridRow';
 import { splitIntoChunks } from '@/domain/collections/chunk';
 
 export interface StoreTabRow {
@@ -28,14 +28,6 @@ export function buildGridRows<Item extends { id: string }>(
 ): StoreTabRow[] {
   return splitIntoChunks(items, columnCount).map((rowItems) => ({
     id: rowItems.map(({ id }) => id).join(),
-    content: (
-      <View className="flex-row gap-2.5">
-        {Array.from({ length: columnCount }, (_, columnIndex) => (
-          <View key={columnIndex} className="flex-1">
-            {rowItems[columnIndex] && renderItem(rowItems[columnIndex])}
-          </View>
-        ))}
-      </View>
-    ),
+    content: <GridRow columnCount={columnCount} cells={rowItems.map(renderItem)} />,
   }));
 }

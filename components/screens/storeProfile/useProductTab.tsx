@@ -1,11 +1,11 @@
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
-import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ProductCard } from '@/components/listings/ProductCard';
+import { ProductRowSkeleton } from '@/components/listings/ProductRowSkeleton';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
+import { SkeletonGroup } from '@/components/ui/Skeleton';
 import { productListingSchema } from '@/domain/listings/listing';
 import { useStoreListings } from '@/hooks/listings/useStoreListings';
 import { formatTimeAgo } from '@/locales/format';
@@ -13,16 +13,6 @@ import { formatTimeAgo } from '@/locales/format';
 import { buildGridRows, type StoreTab } from './storeTab';
 
 const COLUMN_COUNT = 2;
-
-function ProductCardSkeleton(): ReactElement {
-  return (
-    <View className="flex-1 gap-2">
-      <Skeleton className="aspect-square w-full rounded-card" />
-      <Skeleton className="h-4 w-2/5" />
-      <Skeleton className="h-3 w-4/5" />
-    </View>
-  );
-}
 
 export function useProductTab(storeId: string): StoreTab {
   const { t } = useTranslation();
@@ -51,9 +41,8 @@ export function useProductTab(storeId: string): StoreTab {
       />
     ),
     skeleton: (
-      <SkeletonGroup className="flex-row gap-2.5">
-        <ProductCardSkeleton />
-        <ProductCardSkeleton />
+      <SkeletonGroup>
+        <ProductRowSkeleton />
       </SkeletonGroup>
     ),
   };

@@ -1,8 +1,10 @@
 import type { CsvProduct } from '@/domain/products/csv/convertRows';
 import type { ImportPlan, ProductUpdate } from '@/domain/products/csv/planImport';
 import { getReasonMessage } from '@/locales/errorMessages';
-import { formatMoney, joinDetails } from '@/locales/format';
+import { joinDetails } from '@/locales/format';
 import { i18n } from '@/locales/i18n';
+
+import { formatOwnPrice } from '../formatOwnPrice';
 
 export const PREVIEW_GROUPS = ['additions', 'updates', 'skippedRows'] as const;
 export type PreviewGroup = (typeof PREVIEW_GROUPS)[number];
@@ -13,13 +15,9 @@ export interface PreviewRow {
   detail: string;
 }
 
-function formatPrice(price: number | null, currency: string): string {
-  return price === null ? i18n.t('catalogue.products.noPrice') : formatMoney(price, currency);
-}
-
 function describeAddition(row: CsvProduct, currency: string): PreviewRow {
   const detail = joinDetails(
-    formatPrice(row.price, currency),
+    formatOwnPrice(row.price, currency),
     i18n.t(`availability.${row.availability ?? 'in_stock'}`),
     row.isDescriptionShortened && i18n.t('catalogue.import.descriptionShortened'),
   );
@@ -32,7 +30,7 @@ function describeUpdate({ row, product, changes }: ProductUpdate, currency: stri
   const detail = joinDetails(
     title !== undefined && i18n.t('catalogue.import.renamed', { title: product.title }),
     price !== undefined &&
-      `${formatPrice(product.price, product.currency)} → ${formatPrice(price, currency)}`,
+      `${formatOwnPrice(product.price, product.currency)} → ${formatOwnPrice(price, currency)}`,
     availability && i18n.t(`availability.${availability}`),
     description !== undefined && i18n.t(`catalogue.import.${descriptionKey}`),
     row.isDescriptionShortened && i18n.t('catalogue.import.descriptionShortened'),

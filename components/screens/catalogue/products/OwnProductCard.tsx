@@ -12,8 +12,8 @@ import { Touchable } from '@/components/ui/Touchable';
 import type { Product } from '@/domain/products/product';
 import { useAvailability } from '@/hooks/products/useAvailability';
 import { useMyStore } from '@/hooks/stores/useMyStore';
-import { formatMoney } from '@/locales/format';
 
+import { formatOwnPrice } from '../formatOwnPrice';
 import { HiddenNotice } from '../HiddenNotice';
 import { AvailabilityControl } from './AvailabilityControl';
 
@@ -23,7 +23,7 @@ export function OwnProductCard({ product }: { product: Product }): ReactElement 
   const { category } = useMyStore();
   const [availability, setAvailability] = useAvailability(product);
   const { id, title, price, currency, imageUrls } = product;
-  const priceText = price === null ? t('catalogue.products.noPrice') : formatMoney(price, currency);
+  const priceText = formatOwnPrice(price, currency);
 
   return (
     <Card className="gap-2 p-2.5">
