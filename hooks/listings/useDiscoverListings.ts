@@ -18,6 +18,7 @@ import { useProfile } from '@/hooks/users/useProfile';
 import { useBackend } from '@/hooks/useServices';
 
 import { useVisibleListings, type VisibleListings } from './useVisibleListings';
+import { useVisiblePages } from './useVisiblePages';
 
 /** The active offers in the search area, nearest first. */
 export function useNearbyOffers(
@@ -33,7 +34,7 @@ export function useNearbyOffers(
     getNextPageParam: (page) => page.nextCursor,
     refetchInterval: OFFER_LOOKAHEAD_MS,
   });
-  return { query, ...useVisibleListings(query.data?.pages.flatMap((page) => page.items)) };
+  return { query, ...useVisiblePages(query) };
 }
 
 /** The newest products, active offers and reels of followed stores, at any distance. */

@@ -16,7 +16,8 @@ import {
 import type { Listing, ListingType, OfferListing } from '@/domain/listings/listing';
 import { useBackend } from '@/hooks/useServices';
 
-import { useVisibleListings, type VisibleListings } from './useVisibleListings';
+import type { VisibleListings } from './useVisibleListings';
+import { useVisiblePages } from './useVisiblePages';
 
 export interface StoreListings<T> extends VisibleListings<T> {
   query: UseInfiniteQueryResult;
@@ -44,7 +45,7 @@ function useStoreList<T extends Listing>(source: StoreListSource<T>): StoreListi
     queryFn: fetchCount,
     enabled: query.hasNextPage,
   });
-  const { listings, now } = useVisibleListings(query.data?.pages.flatMap((page) => page.items));
+  const { listings, now } = useVisiblePages(query);
   return { query, listings, now, count: query.hasNextPage ? totalCount : listings?.length };
 }
 

@@ -3,16 +3,20 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import type * as Linking from 'expo-linking';
 
 import { setReaction } from '@/api/reactions/reactions';
+import { buildOfferListing } from '@/domain/listings/buildListing';
 import { getListingId, type ListingType } from '@/domain/listings/listing';
+import { NEARBY_OFFER_PAGE_SIZE } from '@/domain/listings/offerFeed';
 import type { Offer } from '@/domain/offers/offer';
 import type { Store } from '@/domain/stores/store';
 import { MINUTE_MS } from '@/domain/time/durations';
 import { getAdminFirestore } from '@/tests/support/adminSdk';
 import { buildOffer } from '@/tests/support/builders/offer';
 import { buildProduct } from '@/tests/support/builders/product';
+import { buildStore } from '@/tests/support/builders/store';
 import { registerCleanup } from '@/tests/support/cleanups';
 import { writeDocument } from '@/tests/support/documents';
 import { pressButton } from '@/tests/support/interactions';
+import { writeListings } from '@/tests/support/listings';
 import { setNetworkType } from '@/tests/support/mocks/network';
 import { createFixedGoogleSignIn, renderApp } from '@/tests/support/renderApp';
 import { moveNorth } from '@/tests/support/testLocations';
@@ -74,7 +78,7 @@ beforeEach(async () => {
 });
 
 describe('offers', () => {
-  it('check 3, offer expiry: an offer whose endsAt is one minute from now is gone from Discover after it passes, and shows as expired in Saved', async () => {
+  it('Offer expiry: an offer whose endsAt is one minute from now is gone from Discover after it passes, and shows as expired in Saved', async () => {
     installAdjustableClock();
     await publishOffer({ discountText: 'Half price', endsAt: Date.now() + MINUTE_MS });
     await saveItem('offer');
@@ -102,6 +106,23 @@ describe('offers', () => {
     jest.advanceTimersByTime(10 * MINUTE_MS);
 
     await waitUntil(() => screen.getByRole('button', { name: /^Half price/ }));
+  });
+
+  it("shows an offer on Discover behind a page of a blocked store's nearer offers", async () => {
+    const blockedStore = buildStore({ id: `${store.id}Blocked`, ...shopper.location });
+    const blockedOffers = Array.from({ length: NEARBY_OFFER_PAGE_SIZE }, (_, index) =>
+      buildOfferListing(buildOffer({ id: `${blockedStore.id}${index}` }), blockedStore),
+    );
+    await writeListings(blockedOffers);
+    await publishOffer({ discountText: 'Half price' });
+    const signedInAs = await createTestUser({
+      location: shopper.location,
+      blockedStoreIds: [blockedStore.id],
+    });
+
+    await renderApp({ signedInAs });
+
+    expect(await screen.findByRole('button', { name: /^Half price/ })).toBeOnTheScreen();
   });
 });
 
