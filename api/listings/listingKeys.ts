@@ -3,6 +3,7 @@ import type { ListingType } from '@/domain/listings/listing';
 import type { Category } from '@/domain/stores/category';
 
 export const listingKeys = {
+  all: ['listings'] as const,
   nearbyOffers: (area: SearchArea, category: Category | null) =>
     ['listings', 'offers', area, category] as const,
   followedUpdates: (storeIds: string[]) => ['listings', 'updates', storeIds] as const,

@@ -1,9 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
 
 import { nearbyStoreKeys } from '@/api/discover/nearbyStores';
+import { listingKeys } from '@/api/listings/listingKeys';
 import { DEVICE_POSITION_KEY } from '@/hooks/location/useDevicePosition';
-
-const LISTINGS_KEY = ['listings'];
 
 /** Returns the action of pull to refresh. It does not wait for a position fix, which can be slow. */
 export function useRefreshDiscover(): () => Promise<unknown> {
@@ -12,7 +11,7 @@ export function useRefreshDiscover(): () => Promise<unknown> {
     void queryClient.invalidateQueries({ queryKey: DEVICE_POSITION_KEY });
     return Promise.all([
       queryClient.invalidateQueries({ queryKey: nearbyStoreKeys.all }),
-      queryClient.invalidateQueries({ queryKey: LISTINGS_KEY }),
+      queryClient.invalidateQueries({ queryKey: listingKeys.all }),
     ]);
   };
 }

@@ -12,7 +12,7 @@ export function useLocalities(isEnabled = true): UseQueryResult<Locality[]> {
     queryKey: ['localities'],
     queryFn: async () => parseLocalities(await readLocalities()),
     enabled: isEnabled,
-    staleTime: Infinity,
+    staleTime: 'static',
     networkMode: 'always',
     structuralSharing: false,
   });

@@ -3,6 +3,7 @@ import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/r
 import { nearbyStoreKeys } from '@/api/discover/nearbyStores';
 import { createStore, storeKeys, updateStore } from '@/api/stores/store';
 import type { Store, StoreChanges, StoreDetails } from '@/domain/stores/store';
+import { useRefreshCatalogue } from '@/hooks/catalogue/useRefreshCatalogue';
 import { usePatchProfile } from '@/hooks/users/useProfile';
 import { useBackend } from '@/hooks/useServices';
 
@@ -14,7 +15,6 @@ export function useCreateStore(): UseMutationResult<Store, Error, StoreDetails> 
     mutationFn: (details) => createStore(backend, details),
     onSuccess(store) {
       queryClient.setQueryData(storeKeys.owned(store.id), store);
-      void queryClient.invalidateQueries({ queryKey: nearbyStoreKeys.all });
       patchProfile({ storeId: store.id });
       void queryClient.invalidateQueries({ queryKey: nearbyStoreKeys.all });
     },
@@ -24,17 +24,17 @@ export function useCreateStore(): UseMutationResult<Store, Error, StoreDetails> 
 export function useUpdateStore(storeId: string): UseMutationResult<void, Error, StoreChanges> {
   const backend = useBackend();
   const queryClient = useQueryClient();
+  const refreshCatalogue = useRefreshCatalogue(nearbyStoreKeys.all);
   return useMutation({
     mutationFn: (changes) => updateStore(backend, storeId, changes),
     onSuccess(_result, changes) {
-      void queryClient.invalidateQueries({ queryKey: nearbyStoreKeys.all });
       for (const queryKey of [storeKeys.owned(storeId), storeKeys.detail(storeId)]) {
         queryClient.setQueryData<Store | null>(
           queryKey,
           (store) => store && { ...store, ...changes },
         );
       }
-      void queryClient.invalidateQueries({ queryKey: nearbyStoreKeys.all });
+      refreshCatalogue();
     },
   });
 }

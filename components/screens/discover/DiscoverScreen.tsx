@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { Screen } from '@/components/ui/Screen';
 import { NO_STORE_FILTERS } from '@/domain/stores/storeFilters';
 import { useNearbyStores } from '@/hooks/discover/useNearbyStores';
+import { useRefetchListingsOnFocus } from '@/hooks/discover/useRefetchListingsOnFocus';
 import { useSearchArea } from '@/hooks/location/useSearchArea';
 
 import { DiscoverHeader } from './DiscoverHeader';
@@ -16,6 +17,7 @@ export function DiscoverScreen(): ReactElement {
   const [filters, setFilters] = useState(NO_STORE_FILTERS);
   const area = useSearchArea();
   const nearby = useNearbyStores(filters);
+  useRefetchListingsOnFocus();
 
   // The keys return the list to its top, and the map to the user, when what they show changes.
   return (

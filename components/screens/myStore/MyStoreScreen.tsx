@@ -18,8 +18,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { StatTile } from '@/components/ui/StatTile';
-import { useRefreshActiveQueries } from '@/hooks/core/useRefreshActiveQueries';
 import { useMyStore } from '@/hooks/stores/useMyStore';
+import { useRefreshMyStore } from '@/hooks/stores/useRefreshMyStore';
 import { formatNumber } from '@/locales/format';
 
 import { OffersRow, ProductsRow } from '../catalogue/CatalogueRows';
@@ -30,12 +30,12 @@ function MyStoreHome(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const store = useMyStore();
-  const refreshActiveQueries = useRefreshActiveQueries();
+  const refreshMyStore = useRefreshMyStore();
 
   return (
     <Screen>
       <MyStoreHeader store={store} />
-      <ScrollBody onRefresh={refreshActiveQueries}>
+      <ScrollBody onRefresh={refreshMyStore}>
         <HiddenStoreNotice store={store} />
         <View className="flex-row flex-wrap gap-2">
           <StatTile value={formatNumber(store.followerCount)} label={t('stores.home.followers')} />
