@@ -20,7 +20,7 @@ function sortBySpecificity(tokens: string[], terms: SearchTerm[]): string[] {
 }
 
 /**
- * Spends `maxReadCount` on the rarest tokens, which say most about what is wanted. A pair is left
+ * Spends `maxReadCount` on the rarest tokens, which are the most selective. A pair is left
  * out once one of its stems is chosen, since the stem's listings include the pair's.
  */
 export function buildQueryPlan(

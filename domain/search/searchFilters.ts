@@ -1,15 +1,12 @@
-import { type Circle, getDistanceKm } from '@/domain/geo/coordinates';
-import { isStoreOpen } from '@/domain/hours/openStatus';
-import { getOfferPhase } from '@/domain/offers/offer';
-import type { Category } from '@/domain/stores/category';
+import { type Circle, isInCircle } from '@/domain/geo/coordinates';
+import { isOfferActive } from '@/domain/listings/offerFeed';
+import { hasActiveFilter, matchesFilters, type StoreFilters } from '@/domain/stores/storeFilters';
 
 import type { SearchableListing, ListingScope } from './listingIndex';
 
-export interface SearchFilters {
-  category: Category | null;
+export interface SearchFilters extends StoreFilters {
   priceMax: number | null;
   isInStock: boolean;
-  isOpenNow: boolean;
 }
 
 export const NO_FILTERS: SearchFilters = {
@@ -19,13 +16,8 @@ export const NO_FILTERS: SearchFilters = {
   isOpenNow: false,
 };
 
-export function hasActiveFilter({
-  category,
-  priceMax,
-  isInStock,
-  isOpenNow,
-}: SearchFilters): boolean {
-  return category !== null || priceMax !== null || isInStock || isOpenNow;
+export function hasActiveSearchFilter(filters: SearchFilters): boolean {
+  return hasActiveFilter(filters) || filters.priceMax !== null || filters.isInStock;
 }
 
 export interface SearchRequest {
@@ -35,6 +27,8 @@ export interface SearchRequest {
   blockedStoreIds: string[];
   /** Multiplies the number of results and reads. It starts at 1. */
   pageCount: number;
+  /** Turns off the respelling of words that match nothing. */
+  keepsSpelling?: boolean;
 }
 
 /** The price ceiling applies to priced products only, and `isInStock` to products only. */
@@ -43,7 +37,7 @@ function matchesOwnFields(
   filters: SearchFilters,
   now: number,
 ): boolean {
-  if (listing.type === 'offer') return getOfferPhase(listing, now) === 'active';
+  if (listing.type === 'offer') return isOfferActive(listing, now);
   if (listing.type === 'store') return true;
   const isAffordable = (listing.price ?? 0) <= (filters.priceMax ?? Infinity);
   return isAffordable && !(filters.isInStock && listing.availability === 'out');
@@ -55,11 +49,10 @@ export function matchesRequest(
   now: number,
 ): boolean {
   return (
-    getDistanceKm(area.center, listing) <= area.radiusKm &&
+    isInCircle(listing, area) &&
     !blockedStoreIds.includes(listing.storeId) &&
-    (filters.category === null || listing.category === filters.category) &&
     matchesOwnFields(listing, filters, now) &&
-    (!filters.isOpenNow || isStoreOpen(listing.hours, listing.timeZone, new Date(now)) === true)
+    matchesFilters(listing, filters, new Date(now))
   );
 }
 

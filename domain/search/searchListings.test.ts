@@ -6,51 +6,8 @@ import {
   buildSearchableProduct,
   buildSearchableStore,
   buildStoreAt,
-  SEARCH_AREA,
 } from '@/tests/support/builders/searchableListing';
-import { createMemoryListingIndex } from '@/tests/support/memoryListingIndex';
-
-import type { SearchableListing } from './listingIndex';
-import { parseKeywordQuery } from './parseKeywordQuery';
-import { NO_FILTERS, type SearchFilters, type SearchRequest } from './searchFilters';
-import { searchListings, type SearchResult } from './searchListings';
-
-type Options = Partial<SearchFilters> &
-  Partial<Pick<SearchRequest, 'blockedStoreIds' | 'pageCount'>>;
-
-function buildRequest(text: string, options: Options = {}): SearchRequest {
-  const { blockedStoreIds = [], pageCount = 1, ...filters } = options;
-  const { keywords, priceMax } = parseKeywordQuery(text);
-  const allFilters = { ...NO_FILTERS, priceMax, ...filters };
-  return { keywords, area: SEARCH_AREA, filters: allFilters, blockedStoreIds, pageCount };
-}
-
-function runSearch(
-  listings: SearchableListing[],
-  text: string,
-  options?: Options,
-): Promise<SearchResult> {
-  return searchListings(
-    createMemoryListingIndex(listings),
-    buildRequest(text, options),
-    Date.now(),
-  );
-}
-
-async function findTitles(
-  listings: SearchableListing[],
-  text: string,
-  options?: Options,
-): Promise<string[]> {
-  return (await runSearch(listings, text, options)).hits.map((hit) => hit.title);
-}
-
-function buildMany(
-  count: number,
-  build: (index: number) => SearchableListing,
-): SearchableListing[] {
-  return Array.from({ length: count }, (_, index) => build(index));
-}
+import { findTitles, runSearch } from '@/tests/support/memorySearch';
 
 describe('matching', () => {
   it.each([
@@ -103,6 +60,12 @@ describe('matching', () => {
     );
 
     expect(correctedText).toBe('running shoes');
+  });
+
+  it('does not respell a word with keepsSpelling', async () => {
+    const listings = [buildSearchableProduct('Silk saree')];
+
+    expect(await findTitles(listings, 'milk', { keepsSpelling: true })).toEqual([]);
   });
 
   it('finds a store by the beginning of its name', async () => {
@@ -176,80 +139,5 @@ describe('ranking', () => {
     ];
 
     expect(await findTitles(listings, 'mug')).toEqual(['Near mug', 'Far mug', 'Gone mug']);
-  });
-});
-
-describe('with more matches than one search reads', () => {
-  const buildSouthernMug = (index: number): SearchableListing =>
-    buildSearchableProduct(
-      'Other mug',
-      { price: 900, availability: 'out' },
-      buildStoreAt(-1 - index / 500, { hours: 'Mo-Su off' }),
-    );
-  const farStore = buildStoreAt(4.5, { category: 'home_essentials', hours: '24/7' });
-  const farMug = buildSearchableProduct('Expected mug', { price: 50 }, farStore);
-
-  it('finds the nearest match although far ones sort first', async () => {
-    const nearMug = buildSearchableProduct('Expected mug', {}, buildStoreAt(0.3));
-
-    const titles = await findTitles([...buildMany(1000, buildSouthernMug), nearMug], 'mug');
-
-    expect(titles[0]).toBe('Expected mug');
-  });
-
-  it.each<Options>([
-    { priceMax: 100 },
-    { category: 'home_essentials' },
-    { isInStock: true },
-    { isOpenNow: true },
-  ])('finds the one match of the filter %j', async (filters) => {
-    const listings = [...buildMany(300, buildSouthernMug), farMug];
-
-    expect(await findTitles(listings, 'mug', filters)).toEqual(['Expected mug']);
-  });
-
-  it('reads past the products of a blocked store', async () => {
-    const store = buildStoreAt(0.2);
-    const listings = [...buildMany(300, () => buildSearchableProduct('Mug', {}, store)), farMug];
-
-    const titles = await findTitles(listings, 'mug', { blockedStoreIds: [store.id] });
-
-    expect(titles).toEqual(['Expected mug']);
-  });
-
-  it('finds a store and an offer among the products', async () => {
-    const listings = [
-      ...buildMany(300, buildSouthernMug),
-      buildSearchableStore(buildStoreAt(4, { name: 'Mug House' })),
-      buildSearchableOffer('Mug week', {}, farStore),
-    ];
-
-    expect(await findTitles(listings, 'mug')).toEqual(
-      expect.arrayContaining(['Mug House', 'Mug week']),
-    );
-  });
-
-  it('reports that there is more when a filter exhausts the read cap', async () => {
-    const result = await runSearch([...buildMany(900, buildSouthernMug), farMug], 'mug', {
-      isInStock: true,
-    });
-
-    expect(result).toMatchObject({ hits: [], hasMore: true });
-  });
-
-  it('reads past the cap with a larger pageCount', async () => {
-    const listings = [...buildMany(900, buildSouthernMug), farMug];
-
-    const titles = await findTitles(listings, 'mug', { isInStock: true, pageCount: 3 });
-
-    expect(titles).toEqual(['Expected mug']);
-  });
-
-  it('reads a bounded number of listings', async () => {
-    const index = createMemoryListingIndex(buildMany(2000, buildSouthernMug));
-
-    await searchListings(index, buildRequest('mug'), Date.now());
-
-    expect(index.takeUsage().readCount).toBeLessThan(300);
   });
 });

@@ -30,7 +30,7 @@ export async function searchListings(
 
   const correctedTerms = await Promise.all(
     typedTerms.map(async (term) =>
-      term.role === 'modifier' || getTermCount(typedCounts, term) > 0
+      request.keepsSpelling || term.role === 'modifier' || getTermCount(typedCounts, term) > 0
         ? term
         : buildSearchTerm(await correctSpelling(index, area, term.word), term.role),
     ),

@@ -15,7 +15,11 @@ export function hasActiveFilter({ category, isOpenNow }: StoreFilters): boolean 
 }
 
 /** "Open now" leaves out a store whose hours are unknown. */
-export function matchesFilters(store: StoreSummary, filters: StoreFilters, now: Date): boolean {
+export function matchesFilters(
+  store: Pick<StoreSummary, 'category' | 'hours' | 'timeZone'>,
+  filters: StoreFilters,
+  now: Date,
+): boolean {
   if (filters.category !== null && store.category !== filters.category) return false;
   return !filters.isOpenNow || isStoreOpen(store.hours, store.timeZone, now) === true;
 }

@@ -10,7 +10,7 @@ export function useInterpretation(text: string): UseQueryResult<SearchQuery> {
   return useQuery({
     queryKey: searchKeys.interpretation(text),
     queryFn: () => fetchInterpretation(backend, text),
-    staleTime: Infinity,
+    staleTime: 'static',
     retry: false,
     refetchInterval: false,
     refetchOnWindowFocus: false,

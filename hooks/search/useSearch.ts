@@ -1,17 +1,19 @@
 import { useState } from 'react';
 
 import { parseKeywordQuery } from '@/domain/search/parseKeywordQuery';
+import {
+  getRefinementStatus,
+  type RefinementStatus,
+  type ResultSource,
+} from '@/domain/search/refinementStatus';
 import { refineQuery } from '@/domain/search/refineQuery';
-import { haveSameOrder, type SortOrder } from '@/domain/search/resultGroups';
+import type { SortOrder } from '@/domain/search/resultGroups';
 import { NO_FILTERS, type SearchFilters } from '@/domain/search/searchFilters';
 import type { SearchQuery } from '@/domain/search/searchQuery';
 import { getDeviceLocale } from '@/locales/format';
 
 import { useInterpretation } from './useInterpretation';
 import { type ResultOptions, type SearchResults, useSearchResults } from './useSearchResults';
-
-/** `offered`: the model's results are ready, but would move a list that the user has touched. */
-export type RefinementStatus = 'pending' | 'failed' | 'offered' | 'applied' | 'unused';
 
 export interface Search extends SearchResults {
   /** The query whose results are shown. */
@@ -27,6 +29,8 @@ export interface Search extends SearchResults {
   overrideQuery: (parts: Partial<SearchQuery>) => void;
   restoreTypedKeywords: () => void;
   applyFilters: (filters: SearchFilters, sortOrder?: SortOrder) => void;
+  /** Searches again for the words as they are spelled. */
+  rejectCorrection: () => void;
   loadMore: () => void;
 }
 
@@ -34,13 +38,14 @@ const INITIAL_OPTIONS: ResultOptions = {
   filters: NO_FILTERS,
   sortOrder: 'relevance',
   pageCount: 1,
+  keepsSpelling: false,
 };
 
 /** The state of one search. Its component is keyed by the search, so no state outlives `text`. */
 export function useSearch(text: string): Search {
   const [options, setOptions] = useState(INITIAL_OPTIONS);
   const [overrides, setOverrides] = useState<Partial<SearchQuery>>({});
-  const [lockedSource, setLockedSource] = useState<'typed' | 'refined' | null>(null);
+  const [lockedSource, setLockedSource] = useState<ResultSource | null>(null);
   const interpretation = useInterpretation(text);
 
   const parsedQuery = { ...parseKeywordQuery(text, getDeviceLocale()), category: null, type: null };
@@ -51,17 +56,13 @@ export function useSearch(text: string): Search {
   const typed = useSearchResults(typedQuery, options, lockedSource !== 'refined');
   const refined = useSearchResults(refinedQuery, options, true);
 
-  function getRefinementStatus(): RefinementStatus {
-    if (interpretation.isError) return 'failed';
-    if (lockedSource === 'refined') return 'applied';
-    if (interpretation.isPending || refined.resultQuery.isPending) return 'pending';
-    if (!refined.groups) return 'unused';
-    if (typed.groups && haveSameOrder(typed.groups, refined.groups)) return 'applied';
-    if (refined.groups.length === 0) return 'unused';
-    return lockedSource === 'typed' ? 'offered' : 'applied';
-  }
-
-  const refinementStatus = getRefinementStatus();
+  const refinementStatus = getRefinementStatus({
+    interpretationStatus: interpretation.status,
+    lockedSource,
+    typedGroups: typed.groups,
+    refinedGroups: refined.groups,
+    hasRefinedReadFailed: refined.resultQuery.isError,
+  });
   const isRefined = refinementStatus === 'applied';
   const query = isRefined ? refinedQuery : typedQuery;
 
@@ -87,7 +88,11 @@ export function useSearch(text: string): Search {
     restoreTypedKeywords: () => overrideQuery({ keywords: parsedQuery.keywords }),
     applyFilters({ priceMax, ...filters }, sortOrder = options.sortOrder) {
       overrideQuery({ priceMax });
-      setOptions({ filters, sortOrder, pageCount: 1 });
+      setOptions({ ...options, filters, sortOrder, pageCount: 1 });
+    },
+    rejectCorrection() {
+      lockResults();
+      setOptions({ ...options, keepsSpelling: true, pageCount: 1 });
     },
     loadMore() {
       lockResults();

@@ -26,6 +26,7 @@ export const search = {
   },
   showRefined: 'Show refined results',
   correctedText: 'Showing results for “{{text}}”',
+  rejectCorrection: 'Search for “{{text}}” instead',
   removeChip: 'Remove {{label}}',
   priceChip: 'Up to {{price}}',
   hintChip: '{{label}} first',

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import * as searchApi from '@/api/search/search';
 import { getListingId } from '@/domain/listings/listing';
+import { RefusalError } from '@/domain/refusal';
 import type { SearchQuery } from '@/domain/search/searchQuery';
 import { getAdminFirestore } from '@/tests/support/adminSdk';
 import { buildProduct } from '@/tests/support/builders/product';
@@ -41,7 +42,7 @@ async function submitSearch(text: string): Promise<void> {
   fireEvent(screen.getByLabelText('Search nearby'), 'submitEditing');
 }
 
-/** Holds back the next search's interpretation, and returns the function that delivers it. */
+/** Delays the next search's interpretation, and returns the function that delivers it. */
 function deferInterpretation(): (query: SearchQuery) => void {
   let resolveQuery: (query: SearchQuery) => void;
   const interpretation = new Promise<SearchQuery>((resolve) => (resolveQuery = resolve));
@@ -50,7 +51,7 @@ function deferInterpretation(): (query: SearchQuery) => void {
 }
 
 describe('search', () => {
-  it('4. AI search: "running shoes under 3000" shows the product under Products', async () => {
+  it('AI search: "running shoes under 3000" shows the product under Products', async () => {
     await openSearchNearStore();
 
     await submitSearch(FIXED_MODEL_TEXT);
@@ -61,7 +62,7 @@ describe('search', () => {
     expect(screen.queryByText('Carbon running shoes')).not.toBeOnTheScreen();
   });
 
-  it('5. AI fallback: a timeout leaves keyword results with the fallback notice', async () => {
+  it('AI fallback: a timeout leaves keyword results with the fallback notice', async () => {
     await openSearchNearStore();
 
     await submitSearch(HANGING_MODEL_TEXT);
@@ -82,6 +83,31 @@ describe('search', () => {
     expect(screen.getByText('Blue running shoes')).toBeOnTheScreen();
     await pressButton('Show refined results');
     expect(await screen.findByText('Yoga mat')).toBeOnTheScreen();
+  });
+
+  it('offers a retry when only the refined query could match and its read fails', async () => {
+    await openSearchNearStore();
+    const deliverQuery = deferInterpretation();
+    await submitSearch('something to stretch on');
+    await screen.findByText(/No matches/);
+    const timeout = new RefusalError('timeout', 'The read timed out');
+    jest.spyOn(searchApi, 'fetchSearchResult').mockRejectedValueOnce(timeout);
+
+    deliverQuery(YOGA_QUERY);
+    await pressButton('Try again');
+
+    expect(await screen.findByText('Yoga mat')).toBeOnTheScreen();
+  });
+
+  it('searches for the typed spelling when the user rejects a correction', async () => {
+    await openSearchNearStore();
+    deferInterpretation();
+    await submitSearch('toga');
+    await screen.findByText('Yoga mat');
+
+    await pressButton('Search for “toga” instead');
+
+    expect(await screen.findByText(/No matches/)).toBeOnTheScreen();
   });
 
   it('keeps a newer search when the answer to an older one arrives', async () => {

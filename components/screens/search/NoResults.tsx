@@ -7,7 +7,7 @@ import { WidenAreaActions } from '@/components/location/WidenAreaActions';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollBody } from '@/components/ui/ScrollBody';
-import { hasActiveFilter, NO_FILTERS } from '@/domain/search/searchFilters';
+import { hasActiveSearchFilter, NO_FILTERS } from '@/domain/search/searchFilters';
 import { useSearchArea } from '@/hooks/location/useSearchArea';
 import type { Search } from '@/hooks/search/useSearch';
 import { formatDistance } from '@/locales/format';
@@ -34,7 +34,7 @@ function NoMatches({ search }: { search: Search }): ReactElement {
       </EmptyState>
     );
   }
-  const isFiltered = hasActiveFilter(filters);
+  const isFiltered = hasActiveSearchFilter(filters);
   return (
     <EmptyState
       icon={SearchX}

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text, type Tone } from '@/components/ui/Text';
-import type { RefinementStatus } from '@/hooks/search/useSearch';
+import type { RefinementStatus } from '@/domain/search/refinementStatus';
 
 const ICON_TONES: Record<RefinementStatus, Tone> = {
   pending: 'muted',

@@ -6,6 +6,7 @@ import { RefreshFailedNotice } from '@/components/ui/QueryState';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
+import { TextButton } from '@/components/ui/TextButton';
 import { Touchable } from '@/components/ui/Touchable';
 import type { ResultGroup } from '@/domain/search/resultGroups';
 import type { ResultType } from '@/domain/search/searchQuery';
@@ -82,9 +83,13 @@ export function ResultsOverview({
     <ScrollBody onRefresh={resultQuery.refetch} className="pt-0">
       <RefreshFailedNotice query={resultQuery} />
       {correctedText && (
-        <Text variant="quote" className="-mb-2 mt-2">
-          {t('search.correctedText', { text: correctedText })}
-        </Text>
+        <View className="-mb-4 mt-2 items-start">
+          <Text variant="quote">{t('search.correctedText', { text: correctedText })}</Text>
+          <TextButton
+            label={t('search.rejectCorrection', { text: search.query.keywords.join(' ') })}
+            onPress={search.rejectCorrection}
+          />
+        </View>
       )}
       {groups.map((group, groupIndex) => (
         <Fragment key={group.type}>
