@@ -13,6 +13,8 @@ describe('parseKeywordQuery', () => {
     ['shoes under 3000rs', 'shoes', 3000],
     ['under $20 gifts', 'gifts', 20],
     ['sofa up to 1.2 lakh', 'sofa', 120_000],
+    ['shoes between ₹1,000 and ₹2,000', 'shoes', 2000],
+    ['mug not over 500', 'mug', 500],
     ['earphones <500', 'earphones', 500],
     ['cake for 500 or less', 'cake', 500],
     ['जूते under २५००', 'जूते', 2500],
@@ -45,6 +47,13 @@ describe('parseKeywordQuery', () => {
   it('reads pounds as money in the United Kingdom', () => {
     expect(parseKeywordQuery('lamp under 30 pounds', 'en-GB').priceMax).toBe(30);
   });
+
+  it.each(['cafe open now', 'cafe within 2 km', 'cafe within 500m', 'in stock cafe'])(
+    'keeps only the item of "%s"',
+    (text) => {
+      expect(parseKeywordQuery(text).keywords).toEqual(['cafe']);
+    },
+  );
 
   it('drops conversational phrases', () => {
     const { keywords } = parseKeywordQuery('I’m looking for a cheap plumber near me, please');

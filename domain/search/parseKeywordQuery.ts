@@ -6,7 +6,7 @@ import { splitWords } from './tokenizeText';
 const CURRENCY = String.raw`(?:\p{Sc}|rs\.?|inr|usd|eur|gbp|rupees?|dollars?|euros?|pounds?|bucks|quid)`;
 const NUMBER = String.raw`(\p{Nd}+(?:[.,]\p{Nd}+)*)(?:\s?(k|thousand|lakhs?|lacs?)\b)?`;
 const AMOUNT = String.raw`(?:${CURRENCY}\s?)?${NUMBER}(?:\s?(?:${CURRENCY}|/-)(?![a-z]))?`;
-const CEILING_PREFIX = String.raw`\b(?:(?:price[ds]?|costing|for) )?(?:under|below|(?:less|cheaper|no more|not more) than|up ?to|within|at most|maximum|max price|budget(?: of| is)?)|<=?`;
+const CEILING_PREFIX = String.raw`\b(?:(?:price[ds]?|costing|for) )?(?:under|below|(?:less|cheaper|no more|not more) than|not (?:over|above)|between ${CURRENCY}?\s?[\p{Nd}.,]+k? and|up ?to|within|at most|maximum|max price|budget(?: of| is)?)|<=?`;
 const CEILING_SUFFIX = String.raw`or (?:less|under|below)\b`;
 const CEILING_PATTERN = new RegExp(
   String.raw`(?:${CEILING_PREFIX})\s?${AMOUNT}|${AMOUNT} ${CEILING_SUFFIX}`,
@@ -19,9 +19,9 @@ const UNIT_PATTERN =
 
 const MULTIPLIERS: Record<string, number> = { k: 1e3, t: 1e3, l: 1e5 };
 
-/** Conversational phrases, which say nothing about the item. */
+/** Conversational phrases, and those of distance and availability, which say nothing about the item. */
 const FILLER_PATTERN =
-  /\b(?:where (?:can i|do i|to)|i(?:['’]m| am)?(?= (?:need|want|looking))|looking for|need|want|show me|find me|find|get me|buy|near(?:by| me| here)|around (?:me|here)|cheap(?:er|est)?|affordable|please|some|any|my)\b/g;
+  /\b(?:where (?:can i|do i|to)|i(?:['’]m| am)?(?= (?:need|want|looking))|looking for|need|want|show me|find me|find|get me|buy|near(?:by| me| here)|around (?:me|here)|within [\d.]+ ?(?:kms?|m|miles?)|(?:open|right) now|in stock|cheap(?:er|est)?|affordable|please|some|any|my)\b/g;
 
 interface KeywordQuery {
   keywords: string[];

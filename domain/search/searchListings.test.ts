@@ -131,6 +131,15 @@ describe('ranking', () => {
     expect(await findTitles(listings, 'rack for bedroom')).toEqual(['Wall rack', 'Bedroom mirror']);
   });
 
+  it('takes the item, not the unit, from a search with a measured limit', async () => {
+    const listings = ['Year planner', 'Wooden toy'].map((title) => buildSearchableProduct(title));
+
+    expect(await findTitles(listings, 'toys under 5 years')).toEqual([
+      'Wooden toy',
+      'Year planner',
+    ]);
+  });
+
   it('orders equal matches by availability, then distance', async () => {
     const listings = [
       buildSearchableProduct('Gone mug', { availability: 'out' }, buildStoreAt(0.5)),

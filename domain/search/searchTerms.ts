@@ -7,7 +7,8 @@ const MAX_TERM_COUNT = 8;
 const MODIFIER_PATTERN =
   /^(?:\d+|[a-z]|size|inch(?:es)?|cm|mm|ft|kg|lbs?|ml|gb|pcs?|best|good|new|local|shops?|stores?|services?|offers?|deals?|discounts?|sale)$/;
 /** In English, the noun that names the item precedes these words. */
-const PREPOSITION_PATTERN = /\s(?:for|with|without|by|in|to|from)\s.*/i;
+const PREPOSITION_PATTERN =
+  /\s(?:(?:for|with|without|by|in|to|from)\s|(?:up to|under|below|over)\s\d).*/i;
 
 /**
  * The head is the word that names the item: `rack` in "coat rack for bedroom". A modifier ranks

@@ -8,6 +8,8 @@ describe('tokenizeText', () => {
     ['Shoes', 'shoe'],
     ['batteries', 'battery'],
     ['knives', 'knife'],
+    ['pies', 'pie'],
+    ['ties', 'tie'],
     ['Straße', 'strasse'],
     ['İSTANBUL', 'istanbul'],
     ['Men’s', "men's"],

@@ -44,11 +44,13 @@ const IRREGULAR_PLURALS = new Map([
   ['leaves', 'leaf'],
   ['loaves', 'loaf'],
   ['mice', 'mouse'],
+  ['pies', 'pie'],
   ['scarves', 'scarf'],
   ['shelves', 'shelf'],
   ['bookshelves', 'bookshelf'],
   ['lenses', 'lens'],
   ['teeth', 'tooth'],
+  ['ties', 'tie'],
 ]);
 
 /** Returns the Porter stem of a Latin word, and any other word unchanged. */
