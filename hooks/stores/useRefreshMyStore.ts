@@ -3,7 +3,6 @@ import { useQueryClient } from '@tanstack/react-query';
 import { offerKeys } from '@/api/offers/offers';
 import { productKeys } from '@/api/products/productKeys';
 import { reelKeys } from '@/api/reels/reelKeys';
-import { inboxKeys } from '@/api/requirements/inbox';
 
 import { useMyStore } from './useMyStore';
 
@@ -11,12 +10,7 @@ import { useMyStore } from './useMyStore';
 export function useRefreshMyStore(): () => Promise<unknown> {
   const queryClient = useQueryClient();
   const storeId = useMyStore().id;
-  const queryKeys = [
-    productKeys.count(storeId),
-    offerKeys.lists(storeId),
-    reelKeys.own(storeId),
-    inboxKeys.replyRate(),
-  ];
+  const queryKeys = [productKeys.count(storeId), offerKeys.lists(storeId), reelKeys.own(storeId)];
   return () =>
     Promise.all(queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
 }
