@@ -47,9 +47,16 @@ function formatCase({ collectionName, title }: RuleCase): string {
   return `${collectionName} ${title}`;
 }
 
-/** Puts first the cases that expect the opposite of the replacement, and so can detect it. */
-function sortCases(ruleCases: RuleCase[], { replacement }: Mutant): RuleCase[] {
-  const getRank = ({ isAllowed }: RuleCase): number => Number(isAllowed === replacement);
+/**
+ * Puts the likeliest failures first: cases that expect the opposite of the replacement, and among
+ * them those whose title names a field of the condition.
+ */
+function sortCases(ruleCases: RuleCase[], { replacement, condition }: Mutant): RuleCase[] {
+  const fieldNames = condition.match(/(?<=\.)\w+\b(?!\()/g) ?? [];
+  function getRank({ isAllowed, title }: RuleCase): number {
+    if (isAllowed === replacement) return 2;
+    return fieldNames.some((fieldName) => title.includes(fieldName)) ? 0 : 1;
+  }
   return [...ruleCases].sort((first, second) => getRank(first) - getRank(second));
 }
 
