@@ -9,7 +9,7 @@ export const MEGABYTE = 1024 * 1024;
 export const PHOTO_MAX_SIDES = { large: 1600, small: 480 };
 export const PHOTO_CONTENT_TYPE = 'image/jpeg';
 export const PHOTO_MAX_BYTE_COUNT = 5 * MEGABYTE;
-export const SMALL_PHOTO_MAX_BYTE_COUNT = MEGABYTE;
+export const SMALL_PHOTO_MAX_BYTE_COUNT = 1 * MEGABYTE;
 
 export const VIDEO_CONTENT_TYPES = ['video/mp4', 'video/quicktime'] as const;
 export type VideoContentType = (typeof VIDEO_CONTENT_TYPES)[number];
