@@ -9,6 +9,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryFallback } from '@/components/ui/QueryState';
 import type { ReelListing } from '@/domain/listings/listing';
 import { getPlaybackState, type PlaybackIntent } from '@/domain/reels/playback';
+import { usePagerPosition } from '@/hooks/reels/usePagerPosition';
 import { usePlaybackConditions } from '@/hooks/reels/usePlaybackConditions';
 import { useServices } from '@/hooks/useServices';
 
@@ -43,9 +44,12 @@ export function ReelPager({
   const { t } = useTranslation();
   const { VerticalPager } = useServices();
   const conditions = usePlaybackConditions();
-  const [selectedIndex, setSelectedIndex] = useState(initialIndex);
+  const reelIds = reels.map(({ id }) => id);
+  const { activeIndex, mountKey, mountIndex, selectIndex } = usePagerPosition(
+    reelIds,
+    initialIndex,
+  );
   const [lastTap, setLastTap] = useState<{ reelId: string; intent: PlaybackIntent } | null>(null);
-  const activeIndex = Math.min(selectedIndex, reels.length);
 
   const { hasNextPage, isFetching, error, fetchNextPage } = query;
   const isNearEnd = reels.length - activeIndex <= PREFETCH_DISTANCE;
@@ -55,8 +59,8 @@ export function ReelPager({
   }, [shouldFetch, fetchNextPage, query.dataUpdatedAt]);
 
   function selectPage(index: number): void {
-    if (index === selectedIndex) return;
-    setSelectedIndex(index);
+    if (index === activeIndex) return;
+    selectIndex(index);
     setLastTap(null);
     onIndexChange?.(index);
   }
@@ -102,9 +106,10 @@ export function ReelPager({
 
   return (
     <VerticalPager
+      key={mountKey}
       label={t('reels.player.pagerLabel')}
       pageCount={reels.length + 1}
-      initialIndex={initialIndex}
+      initialIndex={mountIndex}
       renderPage={renderPage}
       onIndexChange={selectPage}
     />
