@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { DiscoverButton } from '@/components/listings/DiscoverButton';
+import { ExcludedContent } from '@/components/moderation/ExcludedContent';
 import { MuteButton } from '@/components/reels/MuteButton';
 import { ReelFrame } from '@/components/reels/ReelFrame';
 import { ReelPager } from '@/components/reels/ReelPager';
@@ -21,7 +22,7 @@ import { reelSchema } from '@/domain/reels/reel';
 import { useGoBack } from '@/hooks/core/useGoBack';
 import { useListingDetail } from '@/hooks/listings/useListingDetail';
 import { useStoreListings } from '@/hooks/listings/useStoreListings';
-import { useContentFilter } from '@/hooks/moderation/useContentFilter';
+import { useExclusion } from '@/hooks/moderation/useContentFilter';
 
 /** Plays `reel`, and the store's other reels around it. */
 function StoreReelPager({ reel }: { reel: ReelListing }): ReactElement {
@@ -65,12 +66,16 @@ function StoreReelPager({ reel }: { reel: ReelListing }): ReactElement {
 
 function ReelBody({ reelId }: { reelId: string }): ReactElement {
   const { t } = useTranslation();
-  const isAllowed = useContentFilter();
   const query = useListingDetail({ type: 'reel', sourceId: reelId }, reelSchema);
-  if (query.data === undefined) return <QueryFallback query={query} skeleton={<ReelSkeleton />} />;
-
   const reel = query.data && buildReelListing(query.data.source, query.data.store);
-  if (reel && isAllowed(reel.storeId, reel.id)) return <StoreReelPager key={reel.id} reel={reel} />;
+  const exclusion = useExclusion(reel?.storeId, reel?.id);
+
+  if (reel === undefined) return <QueryFallback query={query} skeleton={<ReelSkeleton />} />;
+  if (reel && exclusion) {
+    const store = { id: reel.storeId, name: reel.storeName };
+    return <ExcludedContent exclusion={exclusion} store={store} />;
+  }
+  if (reel) return <StoreReelPager key={reel.id} reel={reel} />;
   return (
     <EmptyState
       icon={CircleSlash}
