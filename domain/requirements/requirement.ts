@@ -123,8 +123,3 @@ export function getReplyState({
   if (!ACTIVE_STATUSES.includes(status)) return { status, replyCount };
   return { status: replyCount > 0 ? 'answered' : 'open', replyCount };
 }
-
-/** Returns the value that stands for a requirement in a user's `reportedContentIds`. */
-export function getRequirementContentId(requirementId: string): string {
-  return `requirement_${requirementId}`;
-}

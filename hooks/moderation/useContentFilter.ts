@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 
 import { type Exclusion, getExclusion } from '@/domain/moderation/exclusion';
+import { getContentId } from '@/domain/moderation/report';
 import { useProfile } from '@/hooks/users/useProfile';
 
 /** `listingId` is omitted when the content is the store itself. */
@@ -20,4 +21,11 @@ export function useContentFilter(): ContentFilter {
 export function useExclusion(storeId: string | undefined, listingId?: string): Exclusion | null {
   const profile = useProfile();
   return storeId === undefined ? null : getExclusion(profile, storeId, listingId);
+}
+
+/** Returns the test for a requirement that the user has reported from their store's inbox. */
+export function useIsRequirementReported(): (requirementId: string) => boolean {
+  const { reportedContentIds } = useProfile();
+  return (targetId) =>
+    reportedContentIds.includes(getContentId({ targetType: 'requirement', targetId }));
 }

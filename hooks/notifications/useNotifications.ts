@@ -5,21 +5,19 @@ import {
   type NotificationGroup,
 } from '@/api/notifications/notifications';
 import type { Notification } from '@/domain/notifications/notification';
-import { getRequirementContentId } from '@/domain/requirements/requirement';
 import { type LiveList, useLiveList } from '@/hooks/core/useLiveList';
 import { useLiveQuery } from '@/hooks/core/useLiveQuery';
-import { useContentFilter } from '@/hooks/moderation/useContentFilter';
+import { useContentFilter, useIsRequirementReported } from '@/hooks/moderation/useContentFilter';
 import { useProfile } from '@/hooks/users/useProfile';
 import { useBackend } from '@/hooks/useServices';
 
 /** Leaves out what the user has blocked or reported. A bill is a record, so it always stays. */
 function useNotificationFilter(): (notification: Notification) => boolean {
-  const { reportedContentIds } = useProfile();
+  const isReported = useIsRequirementReported();
   const isAllowed = useContentFilter();
   return (notification) => {
     if (notification.kind === 'reply') return isAllowed(notification.storeId);
-    if (notification.kind !== 'requirement') return true;
-    return !reportedContentIds.includes(getRequirementContentId(notification.requirementId));
+    return notification.kind !== 'requirement' || !isReported(notification.requirementId);
   };
 }
 

@@ -9,34 +9,28 @@ import {
 import { fetchOwnReply, replyKeys } from '@/api/requirements/replies';
 import { type InboxEntry, type InboxFilter, isEntryActive } from '@/domain/requirements/inboxEntry';
 import type { ReplyContent } from '@/domain/requirements/reply';
-import { getRequirementContentId } from '@/domain/requirements/requirement';
 import { type LiveList, useLiveList } from '@/hooks/core/useLiveList';
 import { useLiveQuery } from '@/hooks/core/useLiveQuery';
 import { useNow } from '@/hooks/core/useNow';
+import { useIsRequirementReported } from '@/hooks/moderation/useContentFilter';
 import { useMyStore } from '@/hooks/stores/useMyStore';
-import { useProfile } from '@/hooks/users/useProfile';
 import { useBackend } from '@/hooks/useServices';
 
 /** More than the one shown, since an expired or reported entry is filtered out after the read. */
 const PREVIEW_READ_COUNT = 5;
 
-function useIsReported(): (entry: InboxEntry) => boolean {
-  const { reportedContentIds } = useProfile();
-  return (entry) => reportedContentIds.includes(getRequirementContentId(entry.requirementId));
-}
-
 /** The store's live entries. An unanswered one leaves at its `expiresAt`. */
 export function useInbox(filter: InboxFilter, initialCount?: number): LiveList<InboxEntry> {
   const backend = useBackend();
   const store = useMyStore();
-  const isReported = useIsReported();
+  const isReported = useIsRequirementReported();
   const list = useLiveList(
     (maxCount) => getInboxQuery(backend, store.id, filter, maxCount),
     initialCount,
   );
   const now = useNow(list.items?.map(({ expiresAt }) => expiresAt));
   const items = list.items?.filter(
-    (entry) => !isReported(entry) && (entry.isReplied || isEntryActive(entry, now)),
+    (entry) => !isReported(entry.requirementId) && (entry.isReplied || isEntryActive(entry, now)),
   );
   return { ...list, items };
 }
@@ -53,11 +47,11 @@ type InboxEntryQuery = Pick<
 
 /** The data is `null` for an entry that is removed, reported or another store's. */
 export function useInboxEntry(entryId: string): InboxEntryQuery {
-  const isReported = useIsReported();
+  const isReported = useIsRequirementReported();
   const { data, error, isFetching, refetch } = useLiveQuery(
     getInboxEntryQuery(useBackend(), entryId),
   );
-  return { data: data && isReported(data) ? null : data, error, isFetching, refetch };
+  return { data: data && isReported(data.requirementId) ? null : data, error, isFetching, refetch };
 }
 
 /** Has the data of a reply that was just sent even before the server has set `isReplied`. */
