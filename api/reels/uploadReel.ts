@@ -49,10 +49,11 @@ export async function uploadReel(
     await callEndpoint(backend, confirmReelEndpoint, { reelId, videoUrl }, CONFIRM_TIMEOUT_MS);
   } catch (error) {
     if (signal?.aborted) throw error;
-    const isTransferError = error instanceof RefusalError && error.reason !== 'rate_limited';
+    // The wording of `rate_limited` needs the time to wait, which a failed reel does not store.
+    const hasStorableReason = error instanceof RefusalError && error.reason !== 'rate_limited';
     // Both fail without a connection; the scheduled functions then do the same.
     await Promise.allSettled([
-      markReelFailed(backend, reelId, isTransferError ? error.reason : 'upload_failed'),
+      markReelFailed(backend, reelId, hasStorableReason ? error.reason : 'upload_failed'),
       videoUrl && isInvalidVideoError(error) && mediaStore.removeFile(videoUrl),
     ]);
     throw error;

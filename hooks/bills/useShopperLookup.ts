@@ -5,7 +5,7 @@ import { billKeys } from '@/api/bills/billKeys';
 import { isBillCode } from '@/domain/users/billCode';
 import { useBackend } from '@/hooks/useServices';
 
-/** Looks up a complete code. It never repeats by itself, because failures are rate-limited. */
+/** Looks up a complete code. Only a connection error is retried, since failures are rate-limited. */
 export function useShopperLookup(code: string): UseQueryResult<{ firstName: string }> {
   const backend = useBackend();
   return useQuery({
