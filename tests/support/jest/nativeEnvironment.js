@@ -1,4 +1,12 @@
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
+const NodeXMLHttpRequest = require('xhr2');
+
+/** xhr2 logs a warning for the empty body that Firestore sends with each GET request. */
+class XMLHttpRequest extends NodeXMLHttpRequest {
+  send(body) {
+    super.send(body || undefined);
+  }
+}
 
 module.exports = class NativeEnvironment extends ReactNativeEnvironment {
   timers = new Set();
@@ -7,7 +15,7 @@ module.exports = class NativeEnvironment extends ReactNativeEnvironment {
     await super.setup();
 
     // Expo's set-up replaces these with inert mocks, and setUpNativeTests.ts restores them.
-    this.global.nodeNetworkGlobals = { fetch, Headers, Request, Response };
+    this.global.nodeNetworkGlobals = { fetch, Headers, Request, Response, XMLHttpRequest };
 
     // The app's long timers, such as the query cache's garbage collection, would keep jest alive.
     this.global.setTimeout = (...timerArguments) => {
