@@ -4,7 +4,7 @@ import { getGeohash } from '@/domain/geo/coordinates';
 import type { Requirement } from '@/domain/requirements/requirement';
 import type { Store } from '@/domain/stores/store';
 import type { UserContext } from '@/functions/src/platform/callable';
-import { BATCH_SIZE } from '@/functions/src/requirements/processInBatches';
+import { BATCH_SIZE } from '@/functions/src/platform/processInBatches';
 import { syncReply } from '@/functions/src/requirements/syncReply';
 import { syncRequirement } from '@/functions/src/requirements/syncRequirement';
 import { syncStoreInbox } from '@/functions/src/requirements/syncStoreInbox';

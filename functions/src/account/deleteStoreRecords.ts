@@ -4,8 +4,8 @@ import { parseDocuments } from '@/domain/documents/conversion';
 import { getListingId } from '@/domain/listings/listing';
 import { getReplyState, requirementSchema } from '@/domain/requirements/requirement';
 
+import { processInBatches } from '../platform/processInBatches';
 import { addReachedStores } from '../requirements/entryWrites';
-import { processInBatches } from '../requirements/processInBatches';
 import { deleteDocuments } from './deleteDocuments';
 import { detachBills } from './detachBills';
 

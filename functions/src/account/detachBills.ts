@@ -1,6 +1,6 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
-import { processInBatches } from '../requirements/processInBatches';
+import { processInBatches } from '../platform/processInBatches';
 
 const PARTIES = {
   userId: { otherParty: 'storeId', changes: { userId: null, shopperFirstName: null } },

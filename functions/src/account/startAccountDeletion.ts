@@ -1,7 +1,7 @@
 import { convertToDocumentData } from '@/domain/documents/conversion';
 
-import { readActiveUser } from '../moderation/readActiveUser';
 import type { UserContext } from '../platform/callable';
+import { readActiveUser } from '../users/readActiveUser';
 import { type DeletionJob, getDeletionJobReference } from './deletionJob';
 
 /** Locks the caller's account, hides their store, and creates the job that deletes both. */

@@ -1,11 +1,9 @@
-import { parseDocument } from '@/domain/documents/conversion';
-import { RefusalError } from '@/domain/refusal';
 import { HOUR_MS } from '@/domain/time/durations';
-import { userSchema } from '@/domain/users/user';
 
 import type { UserContext } from '../platform/callable';
 import { checkRateLimit, type RateLimit } from '../platform/rateLimit';
 import { releaseBillCode, reserveBillCode } from '../users/billCodes';
+import { readActiveUser } from '../users/readActiveUser';
 
 const REPLACEMENT_LIMIT: RateLimit = { name: 'replaceBillCode', maxCount: 5, windowMs: HOUR_MS };
 
@@ -16,10 +14,7 @@ export function replaceBillCode(context: UserContext): Promise<{ billCode: strin
 
   return firestore.runTransaction(async (transaction) => {
     const addUses = await checkRateLimit(context, transaction, REPLACEMENT_LIMIT);
-    const user = parseDocument(await transaction.get(reference), userSchema);
-    if (!user || user.isDeleting) {
-      throw new RefusalError('profile_missing', 'replaceBillCode requires an active profile');
-    }
+    const user = await readActiveUser(context, transaction);
 
     const billCode = await reserveBillCode(firestore, transaction, userId);
     releaseBillCode(firestore, transaction, user.billCode);

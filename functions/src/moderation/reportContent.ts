@@ -13,7 +13,7 @@ import { RefusalError } from '@/domain/refusal';
 
 import type { UserContext } from '../platform/callable';
 import { checkRateLimit } from '../platform/rateLimit';
-import { readActiveUser } from './readActiveUser';
+import { readActiveUser } from '../users/readActiveUser';
 import { getCaseReference, readVisibleContent } from './reportedContent';
 
 /** Writes the report, and opens the item's case without reading it: a read would abort others. */

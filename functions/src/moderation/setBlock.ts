@@ -5,7 +5,7 @@ import { ACTIVE_STATUSES } from '@/domain/requirements/requirement';
 import { setFollow } from '../follows/setFollow';
 import type { UserContext } from '../platform/callable';
 import { reconcileEntry } from '../requirements/entryWrites';
-import { readActiveUser } from './readActiveUser';
+import { readActiveUser } from '../users/readActiveUser';
 
 /** A hidden store can be blocked, because one that its owner has hidden can still send bills. */
 async function checkBlockable({ firestore, user }: UserContext, storeId: string): Promise<void> {

@@ -1,7 +1,7 @@
 import { ACTIVE_STATUSES } from '@/domain/requirements/requirement';
 
 import type { ServerContext } from '../platform/admin';
-import { processInBatches } from './processInBatches';
+import { processInBatches } from '../platform/processInBatches';
 
 /** Stores `expired` on every active requirement whose `expiresAt` has passed. */
 export function expireRequirements({ firestore, now }: ServerContext): Promise<void> {

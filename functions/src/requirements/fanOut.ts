@@ -3,10 +3,10 @@ import type { Requirement } from '@/domain/requirements/requirement';
 import { storeSchema } from '@/domain/stores/store';
 
 import type { ServerContext } from '../platform/admin';
+import { processInBatches } from '../platform/processInBatches';
 import { restrictToCircle } from './circleQuery';
 import { readRequirement, updateRequirement } from './documents';
 import { reconcileEntries, reconcileEntry } from './entryWrites';
-import { processInBatches } from './processInBatches';
 
 function reachNearbyStores(context: ServerContext, requirement: Requirement): Promise<void> {
   const { firestore } = context;

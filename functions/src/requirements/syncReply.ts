@@ -7,10 +7,10 @@ import { getReplyState, requirementSchema } from '@/domain/requirements/requirem
 
 import { getNotificationReference, writeNotification } from '../notifications/writeNotification';
 import type { ServerContext } from '../platform/admin';
+import { processInBatches } from '../platform/processInBatches';
 import { readStore } from '../stores/readStore';
 import { readRequirement, updateRequirement } from './documents';
 import { reconcileEntry } from './entryWrites';
-import { processInBatches } from './processInBatches';
 
 interface ReplyKey {
   requirementId: string;

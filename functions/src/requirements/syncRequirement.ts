@@ -5,10 +5,10 @@ import { isRequirementActive, requirementSchema } from '@/domain/requirements/re
 
 import { getNotificationReference } from '../notifications/writeNotification';
 import type { ServerContext } from '../platform/admin';
+import { processInBatches } from '../platform/processInBatches';
 import { readRequirement } from './documents';
 import { addReachedStores, deleteEntry, reconcileEntry } from './entryWrites';
 import { fanOutRequirement } from './fanOut';
-import { processInBatches } from './processInBatches';
 import { deleteReplies } from './syncReply';
 
 function queryEntries({ firestore }: ServerContext, requirementId: string): Query {
