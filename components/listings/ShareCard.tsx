@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 
 import { Photo } from '@/components/ui/Photo';
+import { QrCode } from '@/components/ui/QrCode';
 import { Text } from '@/components/ui/Text';
 import { ThemeScope } from '@/components/ui/ThemeScope';
-import { THEME_COLORS } from '@/constants/theme';
 import type { Listing } from '@/domain/listings/listing';
 import { formatDateTime, joinDetails } from '@/locales/format';
 import { i18n } from '@/locales/i18n';
@@ -56,13 +55,7 @@ export function ShareCard({ listing, url }: { listing: Listing; url: string }): 
             {formatDetail(listing)}
           </Text>
         </View>
-        <QRCode
-          value={url}
-          size={QR_CODE_SIZE}
-          ecl="L"
-          color={THEME_COLORS.light.foreground}
-          backgroundColor={THEME_COLORS.light.surface}
-        />
+        <QrCode value={url} size={QR_CODE_SIZE} />
       </View>
     </ThemeScope>
   );

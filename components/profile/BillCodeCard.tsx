@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import QRCode from 'react-native-qrcode-svg';
 
 import { Card } from '@/components/ui/Card';
+import { QrCode } from '@/components/ui/QrCode';
 import { Text } from '@/components/ui/Text';
 import { ThemeScope } from '@/components/ui/ThemeScope';
-import { THEME_COLORS } from '@/constants/theme';
 import { useProfile } from '@/hooks/users/useProfile';
 
 const QR_CODE_SIZE = 136;
@@ -21,12 +20,7 @@ export function BillCodeCard(): ReactElement {
       </Text>
       {/* Scanners need dark modules inside a light margin, so both themes use the light colours. */}
       <ThemeScope scheme="light" aria-hidden className="rounded-card bg-surface p-5">
-        <QRCode
-          value={billCode}
-          size={QR_CODE_SIZE}
-          color={THEME_COLORS.light.foreground}
-          backgroundColor={THEME_COLORS.light.surface}
-        />
+        <QrCode value={billCode} size={QR_CODE_SIZE} />
       </ThemeScope>
       <Text
         selectable

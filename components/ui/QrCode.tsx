@@ -1,0 +1,30 @@
+import { type ReactElement, useMemo } from 'react';
+import Svg, { Path, Rect } from 'react-native-svg';
+import { toQR } from 'toqr';
+
+import { THEME_COLORS } from '@/constants/theme';
+
+interface QrCodeProps {
+  value: string;
+  size: number;
+}
+
+function buildModulePath(value: string): { path: string; sideCount: number } {
+  const modules = toQR(value);
+  const sideCount = Math.sqrt(modules.length);
+  const squares = Array.from(modules, (isDark, index) =>
+    isDark ? `M${index % sideCount} ${Math.floor(index / sideCount)}h1v1h-1z` : '',
+  );
+  return { path: squares.join(''), sideCount };
+}
+
+/** Dark on light in both themes, as scanners need. The parent supplies the light margin. */
+export function QrCode({ value, size }: QrCodeProps): ReactElement {
+  const { path, sideCount } = useMemo(() => buildModulePath(value), [value]);
+  return (
+    <Svg width={size} height={size} viewBox={`0 0 ${sideCount} ${sideCount}`}>
+      <Rect width={sideCount} height={sideCount} fill={THEME_COLORS.light.surface} />
+      <Path d={path} fill={THEME_COLORS.light.foreground} />
+    </Svg>
+  );
+}
