@@ -11,7 +11,7 @@ import { INITIAL_MODERATION_STATE, moderationFields } from '@/domain/moderation/
 
 import { categorySchema } from './category';
 
-export const STORE_NAME_MIN_LENGTH = 2;
+const STORE_NAME_MIN_LENGTH = 2;
 export const STORE_NAME_MAX_LENGTH = 60;
 export const STORE_DESCRIPTION_MAX_LENGTH = 500;
 export const STORE_ADDRESS_MAX_LENGTH = 200;

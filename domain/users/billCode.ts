@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 /** Upper-case letters and digits without the look-alikes 0/O, 1/I/L, 2/Z, 5/S, 8/B and U/V. */
-export const BILL_CODE_ALPHABET = '34679ACDEFGHJKMNPQRTWXY';
+const BILL_CODE_ALPHABET = '34679ACDEFGHJKMNPQRTWXY';
 export const BILL_CODE_LENGTH = 6;
 
 export const billCodeSchema = z
