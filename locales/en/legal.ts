@@ -1,5 +1,5 @@
 export const legal = {
-  consent: 'By continuing you accept the Terms and the Privacy policy.',
+  consent: 'By continuing you accept the terms and privacy policy.',
   contactSupport: 'Contact support',
   supportUnavailable: 'No mail app opened. Write to {{email}}.',
   version: 'Shopstroll {{version}}',
