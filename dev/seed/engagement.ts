@@ -41,7 +41,11 @@ async function seedShopperEngagement(context: ServerContext, userId: string): Pr
 }
 
 /** Makes the user follow the store and like its first product. */
-async function seedFollower(context: ServerContext, userId: string, storeId: string): Promise<void> {
+async function seedFollower(
+  context: ServerContext,
+  userId: string,
+  storeId: string,
+): Promise<void> {
   await setFollow({ ...context, userId }, { storeId, isFollowing: true });
   await addReaction(context, userId, 'like', { type: 'product', sourceId: `${storeId}Product1` });
 }

@@ -9,7 +9,6 @@ import { buildStore } from '@/tests/support/builders/store';
 
 import {
   createFeedCursor,
-  FEED_PAGE_SIZE,
   type FeedCursor,
   type FeedScope,
   findFeedPage,
