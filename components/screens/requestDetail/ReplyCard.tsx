@@ -36,13 +36,13 @@ export function ReplyCard({ reply, isNew, now }: ReplyCardProps): ReactElement {
 
   return (
     <Card className="gap-2.5 p-3">
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
         <Touchable
           role="link"
           label={storeName}
           accessibilityHint={details}
           onPress={openStore}
-          className="flex-1 flex-row items-center gap-3"
+          className="grow basis-40 flex-row items-center gap-3"
         >
           <Photo url={store.coverUrl} category={store.category} className="h-touch w-touch" />
           <View className="flex-1">
