@@ -7,8 +7,8 @@ import type { SearchableListing, ListingIndex } from './listingIndex';
 import { getListingWords } from './listingTokens';
 import { buildTypoTokens } from './tokenFormats';
 
-/** With a word's six typo keys, this makes Firestore's maximum of 30 disjunctions. */
-const RANGE_COUNT = 5;
+/** Each of a word's six typo keys is scanned in every range, and a sample needs no tight cover. */
+const RANGE_COUNT = 2;
 const SAMPLE_SIZE = 12;
 const MAX_SAMPLE_COUNT = 3;
 

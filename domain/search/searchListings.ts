@@ -8,6 +8,9 @@ import type { SearchRequest } from './searchFilters';
 import { buildSearchTerm, buildSearchTerms, removeRepeatedTerms } from './searchTerms';
 import { countTokens, getTermCount } from './tokenCounts';
 
+/** Every query of a search scans each range, so a looser cover trades a few reads for time. */
+const RANGE_COUNT = 4;
+
 export interface SearchResult {
   /** Most relevant first. */
   hits: SearchHit[];
@@ -24,7 +27,7 @@ export async function searchListings(
   now: number,
 ): Promise<SearchResult> {
   const { area } = request;
-  const ranges = getCoveringRanges(area);
+  const ranges = getCoveringRanges(area, RANGE_COUNT);
   const typedTerms = buildSearchTerms(request.keywords);
   const typedCounts = await countTokens(index, ranges, typedTerms);
 
