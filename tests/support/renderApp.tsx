@@ -19,7 +19,7 @@ import type { Services } from '@/services/services';
 import { hideToast } from '@/state/toast';
 
 import { registerCleanup } from './cleanups';
-import { closeBackend, getEmulatorAddress } from './testBackend';
+import { closeBackend, enableLongPolling, getEmulatorAddress } from './testBackend';
 import { buildGoogleAccount, type TestAccount } from './testUsers';
 
 interface RenderOptions {
@@ -65,6 +65,7 @@ export async function renderApp(options: RenderOptions = {}): Promise<RenderedAp
   await closeApp();
   registerCleanup(closeApp);
 
+  enableLongPolling();
   const backend = connectToEmulators(
     createBackend(EMULATOR_FIREBASE_OPTIONS),
     getEmulatorAddress(),

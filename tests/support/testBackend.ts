@@ -1,11 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { deleteApp } from 'firebase/app';
+import { deleteApp, initializeApp } from 'firebase/app';
 import { inMemoryPersistence } from 'firebase/auth';
-import { doc, type Firestore, getDocFromServer, terminate } from 'firebase/firestore';
+import {
+  doc,
+  type Firestore,
+  getDocFromServer,
+  initializeFirestore,
+  terminate,
+} from 'firebase/firestore';
 
 import { createEmulatorBackend, type EmulatorAddress } from '@/dev/emulatorBackend';
+import { EMULATOR_FIREBASE_OPTIONS } from '@/dev/emulators';
 import type { Backend } from '@/services/backend/types';
 
 import { registerCleanup } from './cleanups';
@@ -28,6 +35,12 @@ export function getEmulatorAddress(): EmulatorAddress {
   };
 }
 
+/** xhr2 cannot stream a response. Call it before creating the backend of the app `appName`. */
+export function enableLongPolling(appName?: string): void {
+  const app = initializeApp(EMULATOR_FIREBASE_OPTIONS, appName);
+  initializeFirestore(app, { experimentalForceLongPolling: true });
+}
+
 /**
  * The emulator keeps the targets of a closed WebChannel and reruns them at every write. A read
  * completes after the client's earlier messages, so the first read waits for pending queries and
@@ -48,7 +61,9 @@ export async function closeBackend({ firestore }: Backend): Promise<void> {
 
 /** A signed-out client of the emulators, which closes when the current test ends. */
 export function createTestBackend(): Backend {
-  const backend = createEmulatorBackend(getEmulatorAddress(), randomUUID(), inMemoryPersistence);
+  const appName = randomUUID();
+  enableLongPolling(appName);
+  const backend = createEmulatorBackend(getEmulatorAddress(), appName, inMemoryPersistence);
   registerCleanup(() => closeBackend(backend));
   return backend;
 }
