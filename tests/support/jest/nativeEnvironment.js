@@ -1,5 +1,10 @@
+const { Agent } = require('node:http');
+
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
 const NodeXMLHttpRequest = require('xhr2');
+
+// A reused connection fails when the emulator has closed it, and xhr2 does not retry.
+NodeXMLHttpRequest.nodejsSet({ httpAgent: new Agent({ keepAlive: false }) });
 
 /** xhr2 logs a warning for the empty body that Firestore sends with each GET request. */
 class XMLHttpRequest extends NodeXMLHttpRequest {
