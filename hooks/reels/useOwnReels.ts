@@ -29,6 +29,8 @@ import {
   useRunningUploads,
 } from '@/state/reels';
 
+const POLL_INTERVAL_MS = 10_000;
+
 export function useOwnReels(): UseInfiniteQueryResult<Reel[]> {
   const backend = useBackend();
   const storeId = useMyStore().id;
@@ -37,6 +39,11 @@ export function useOwnReels(): UseInfiniteQueryResult<Reel[]> {
     queryKey: reelKeys.ownList(storeId),
     queryFn: ({ pageParam }) => fetchOwnReelPage(backend, storeId, pageParam),
     select: ({ pages }) => pages.flatMap((page) => page.items),
+    // The server can confirm a reel after the list's last read, or after the app stopped waiting.
+    refetchInterval: ({ state }) =>
+      (state.error !== null ||
+        state.data?.pages[0]?.items.some(({ status }) => status === 'processing')) &&
+      POLL_INTERVAL_MS,
   });
 }
 
