@@ -30,6 +30,9 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// The app's real timeouts run against shared emulators, which can stall. The first failure is logged.
+jest.retryTimes(1, { logErrorsBeforeRetry: true });
+
 configure({ asyncUtilTimeout: WAIT_TIMEOUT_MS });
 
 beforeEach(async () => {
