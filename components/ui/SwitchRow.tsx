@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { Switch, View } from 'react-native';
 
+import { THEME_COLORS } from '@/constants/theme';
+
 import { Text } from './Text';
 import { useThemeColors } from './ThemeScope';
 
@@ -36,7 +38,7 @@ export function SwitchRow({
         onValueChange={onChange}
         disabled={isDisabled}
         trackColor={{ false: colors.muted, true: colors.success }}
-        thumbColor={colors.surface}
+        thumbColor={THEME_COLORS.light.surface}
         ios_backgroundColor={colors.muted}
       />
     </View>
