@@ -32,6 +32,7 @@ export function useBlockedStores(): UseInfiniteQueryResult<BlockedStore[]> {
     getNextPageParam: ({ remainingIds }) => (remainingIds.length > 0 ? remainingIds : null),
     select: ({ pages }) =>
       pages.flatMap((page) => page.items).filter(({ id }) => blockedStoreIds.includes(id)),
+    staleTime: 0,
     gcTime: 0,
   });
 }
