@@ -8,7 +8,7 @@ import type { SignedInContext } from '../platform/callable';
 
 /** Locks the caller's profile, so that their simultaneous calls apply one after another. */
 export async function readActiveUser(
-  { firestore, userId }: SignedInContext,
+  { firestore, userId }: Pick<SignedInContext, 'firestore' | 'userId'>,
   transaction: Transaction,
 ): Promise<User> {
   const snapshot = await transaction.get(firestore.collection('users').doc(userId));
