@@ -55,6 +55,7 @@ export function buildStoreListing(store: Store): StoreListing {
     title: store.name,
     summary: getSummary(store.description),
     imageUrl: store.coverUrl,
+    phone: store.phone,
     createdAt: store.createdAt,
     updatedAt: store.createdAt,
   };

@@ -38,7 +38,11 @@ const baseListingSchema = storeSchema
     updatedAt: timestampSchema,
   });
 
-export const storeListingSchema = baseListingSchema.extend({ type: z.literal('store') });
+export const storeListingSchema = baseListingSchema.extend({
+  type: z.literal('store'),
+  /** Absent from an older listing until its store changes. */
+  phone: storeSchema.shape.phone.optional(),
+});
 
 export const productListingSchema = baseListingSchema.extend({
   type: z.literal('product'),
