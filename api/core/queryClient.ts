@@ -5,7 +5,7 @@ import { MINUTE_MS } from '@/domain/time/durations';
 
 import { isConnectionError } from './connection';
 
-const RECOVERY_INTERVAL_MS = 30_000;
+export const RECOVERY_INTERVAL_MS = 30_000;
 
 declare module '@tanstack/react-query' {
   interface Register {
