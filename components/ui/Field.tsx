@@ -1,8 +1,9 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface FieldProps {
   label: string;
@@ -22,11 +23,7 @@ export function Field({
   const { t } = useTranslation();
   const errorText =
     error === undefined ? undefined : t('validation.fieldError', { field: label, cause: error });
-
-  // iOS has no live regions, and on Android `Text` ignores `aria-live`.
-  useEffect(() => {
-    if (errorText !== undefined) AccessibilityInfo.announceForAccessibility(errorText);
-  }, [errorText]);
+  useAnnouncement(errorText);
   return (
     <View className="gap-2">
       <Text variant="label" tone="muted">

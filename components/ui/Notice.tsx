@@ -7,6 +7,7 @@ import { Icon } from './Icon';
 import { mergeClassNames } from './mergeClassNames';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
+import { useAnnouncement } from './useAnnouncement';
 
 interface NoticeProps {
   icon: LucideIcon;
@@ -17,7 +18,7 @@ interface NoticeProps {
   className?: string;
 }
 
-/** A tinted line of status, with an optional action. */
+/** A tinted line of status, with an optional action. Screen readers announce a `danger` one. */
 export function Notice({
   icon,
   title,
@@ -26,9 +27,10 @@ export function Notice({
   action,
   className,
 }: NoticeProps): ReactElement {
+  useAnnouncement(tone === 'danger' ? (message ?? title) : undefined);
+
   return (
     <View
-      aria-live="polite"
       className={mergeClassNames(
         'flex-row items-center gap-2 rounded-control px-3',
         TINT_CLASSES[tone],

@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { hideToast, useToastState } from '@/hooks/core/useToast';
@@ -9,24 +9,25 @@ import { hideToast, useToastState } from '@/hooks/core/useToast';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 const DURATIONS_MS = { success: 3000, error: 6000 };
 
-/** Shows the current toast at the top, where neither the keyboard nor a sheet covers it. */
+/** Shows the current toast below the header's buttons, where the keyboard does not cover it. */
 export function ToastHost(): ReactElement | null {
   const toast = useToastState((state) => state.toast);
   const { top } = useSafeAreaInsets();
+  useAnnouncement(toast?.message);
 
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(hideToast, DURATIONS_MS[toast.tone]);
     return () => clearTimeout(timer);
   }, [toast]);
 
   if (!toast) return null;
   return (
-    <View className="absolute inset-x-4 mt-2" style={{ top }}>
+    <View className="absolute inset-x-4 mt-16" style={{ top }}>
       <Touchable
         role="alert"
         label={toast.message}
