@@ -74,6 +74,13 @@ export function TabBar({
   const scheme = selectedTab?.isDark ? 'dark' : appScheme;
   const backgroundColor = THEME_COLORS[scheme].background;
 
+  // The event is what makes the selected tab's list scroll to the top.
+  function selectTab({ routeName }: Tab): void {
+    const target = state.routes.find((route) => route.name === routeName)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(routeName);
+  }
+
   return (
     <ThemeScope
       scheme={scheme}
@@ -96,7 +103,7 @@ export function TabBar({
             key={tab.routeName}
             tab={tab}
             isSelected={tab === selectedTab}
-            onPress={() => navigation.navigate(tab.routeName)}
+            onPress={() => selectTab(tab)}
           />
         ))}
       </View>

@@ -1,7 +1,8 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useScrollToTop } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -78,6 +79,8 @@ export function PagedList<Item extends { id: string }>({
 }: PagedListProps<Item>): ReactElement {
   const paddingBottom = useBottomInset();
   const refreshControl = useRefreshControl(onRefresh);
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
   const hasStaleItems = items !== undefined && !query.isFetchNextPageError;
 
   function loadNextPage(): void {
@@ -86,6 +89,7 @@ export function PagedList<Item extends { id: string }>({
 
   return (
     <FlashList
+      ref={listRef}
       data={items ?? []}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => renderItem(item, index)}

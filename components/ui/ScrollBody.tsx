@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useScrollToTop } from 'expo-router';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { mergeClassNames } from './mergeClassNames';
@@ -15,8 +16,11 @@ interface ScrollBodyProps {
 export function ScrollBody({ children, onRefresh, className }: ScrollBodyProps): ReactElement {
   const paddingBottom = useBottomInset();
   const refreshControl = useRefreshControl(onRefresh);
+  const scrollRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollRef);
   return (
     <ScrollView
+      ref={scrollRef}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       refreshControl={refreshControl}
