@@ -1,14 +1,11 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { Icon } from './Icon';
-import { Text } from './Text';
+import { RowLabel, type RowLabelProps } from './RowLabel';
 import { Touchable } from './Touchable';
 
-interface OptionRowProps {
-  label: string;
-  description?: string;
+interface OptionRowProps extends RowLabelProps {
   isSelected: boolean;
   onPress: () => void;
 }
@@ -29,14 +26,7 @@ export function OptionRow({
       onPress={() => onPress()}
       className="min-h-button flex-row items-center gap-3 py-2"
     >
-      <View className="flex-1">
-        <Text className="font-geist-medium">{label}</Text>
-        {description !== undefined && (
-          <Text variant="caption" tone="muted">
-            {description}
-          </Text>
-        )}
-      </View>
+      <RowLabel label={label} description={description} />
       {isSelected && <Icon icon={Check} />}
     </Touchable>
   );

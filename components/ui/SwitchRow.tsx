@@ -3,12 +3,10 @@ import { Switch, View } from 'react-native';
 
 import { THEME_COLORS } from '@/constants/theme';
 
-import { Text } from './Text';
+import { RowLabel, type RowLabelProps } from './RowLabel';
 import { useThemeColors } from './ThemeScope';
 
-interface SwitchRowProps {
-  label: string;
-  description?: string;
+interface SwitchRowProps extends RowLabelProps {
   value: boolean;
   onChange: (value: boolean) => void;
   isDisabled?: boolean;
@@ -24,14 +22,7 @@ export function SwitchRow({
   const colors = useThemeColors();
   return (
     <View className="min-h-button flex-row items-center gap-3 py-2">
-      <View className="flex-1">
-        <Text className="font-geist-medium">{label}</Text>
-        {description !== undefined && (
-          <Text variant="caption" tone="muted">
-            {description}
-          </Text>
-        )}
-      </View>
+      <RowLabel label={label} description={description} />
       <Switch
         aria-label={label}
         value={value}
