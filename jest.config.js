@@ -3,8 +3,6 @@ const { availableParallelism } = require('node:os');
 const androidPreset = require('jest-expo/android/jest-preset');
 const iosPreset = require('jest-expo/ios/jest-preset');
 
-const SCRIPT_PATTERN = '\\.[jt]sx?$';
-
 /** Prefixes of the packages that ship ES modules, JSX or Flow, which Node cannot load. */
 const UNTRANSPILED_PACKAGES = [
   '@expo',
@@ -24,6 +22,9 @@ const UNTRANSPILED_PACKAGES = [
   'supercluster',
 ];
 
+/** Every package but React Native's own, whose Flow syntax only Babel reads. */
+const NON_FLOW_PACKAGE_PATTERN = '/node_modules/(?!@?react-native/).+\\.m?[jt]sx?$';
+
 const sharedOptions = {
   cacheDirectory: '<rootDir>/.cache/jest',
   modulePathIgnorePatterns: ['<rootDir>/(\\.cache|dist|functions/lib|functions/node_modules)/'],
@@ -34,11 +35,15 @@ const sharedOptions = {
   ],
 };
 
-function createBabelTransform(preset) {
-  const [transformer, options] = preset.transform[SCRIPT_PATTERN];
-  // Jest cannot run a native import() without Node's experimental VM modules.
-  const babelTransform = [transformer, { ...options, plugins: ['dynamic-import-node'] }];
-  return { [SCRIPT_PATTERN]: babelTransform, '\\.mjs$': babelTransform };
+/** Jest applies the first pattern that matches. */
+function createTransform(preset, platform) {
+  return {
+    [NON_FLOW_PACKAGE_PATTERN]: [
+      '<rootDir>/tests/support/jest/packageTransformer.js',
+      { platform },
+    ],
+    ...preset.transform,
+  };
 }
 
 function createNodeProject(displayName, testPattern) {
@@ -46,20 +51,20 @@ function createNodeProject(displayName, testPattern) {
     ...sharedOptions,
     displayName,
     testMatch: [`<rootDir>/${testPattern}`],
-    transform: createBabelTransform(iosPreset),
+    transform: createTransform(iosPreset, 'ios'),
     setupFilesAfterEnv: ['<rootDir>/tests/support/jest/setUpTests.ts'],
   };
 }
 
-function createNativeProject(displayName, testPattern, { watchPlugins, ...preset }) {
+function createNativeProject(platform, testPatterns, { watchPlugins, ...preset }) {
   return {
     ...preset,
     ...sharedOptions,
-    displayName,
-    testMatch: [`<rootDir>/${testPattern}`],
+    displayName: platform,
+    testMatch: testPatterns.map((pattern) => `<rootDir>/${pattern}`),
     testEnvironment: '<rootDir>/tests/support/jest/nativeEnvironment.js',
     resolver: '<rootDir>/tests/support/jest/nativeResolver.js',
-    transform: { ...preset.transform, ...createBabelTransform(preset) },
+    transform: createTransform(preset, platform),
     moduleNameMapper: {
       '\\.css$': '<rootDir>/tests/support/mocks/stylesheet.js',
       '\\.tsv$': '<rootDir>/tests/support/mocks/textAsset.js',
@@ -73,6 +78,7 @@ function createNativeProject(displayName, testPattern, { watchPlugins, ...preset
   };
 }
 
+const COMPONENT_PATTERN = '!(tests)/**/*.test.tsx';
 const ACCEPTANCE_PATTERN = 'tests/acceptance/**/*.test.{ts,tsx}';
 
 module.exports = {
@@ -81,10 +87,9 @@ module.exports = {
   testTimeout: 120_000,
   projects: [
     createNodeProject('unit', '!(tests)/**/*.test.ts'),
-    createNativeProject('component', '!(tests)/**/*.test.tsx', iosPreset),
     createNodeProject('rules', 'tests/rules/**/*.test.ts'),
     createNodeProject('functions', 'tests/functions/**/*.test.ts'),
-    createNativeProject('ios', ACCEPTANCE_PATTERN, iosPreset),
-    createNativeProject('android', ACCEPTANCE_PATTERN, androidPreset),
+    createNativeProject('ios', [ACCEPTANCE_PATTERN, COMPONENT_PATTERN], iosPreset),
+    createNativeProject('android', [ACCEPTANCE_PATTERN], androidPreset),
   ],
 };

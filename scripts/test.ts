@@ -15,6 +15,9 @@ const UPDATE_INDEXES_FLAG = '--update-indexes';
 const FUNCTIONS_ENTRY_PATH = 'tests/support/functionsEntry.ts';
 const JEST_PATH = getPackageBinaryPath('jest');
 
+/** In a test run, the optimizing compiler and the concurrent collector cost more than they save. */
+const JVM_OPTIONS = '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
+
 function readJestJson<Output>(jestArguments: string[]): Output {
   const output = execFileSync(JEST_PATH, jestArguments, { encoding: 'utf8', stdio: 'pipe' });
   return JSON.parse(output) as Output;
@@ -52,6 +55,7 @@ runScript(async () => {
   const shouldUpdateIndexes = process.argv.includes(UPDATE_INDEXES_FLAG);
   const jestArguments = process.argv.slice(2).filter((value) => value !== UPDATE_INDEXES_FLAG);
 
+  process.env.JAVA_TOOL_OPTIONS ??= JVM_OPTIONS;
   const emulators = await startRequiredEmulators(jestArguments);
   if (!emulators) return runJest(jestArguments);
 
