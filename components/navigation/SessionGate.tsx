@@ -1,10 +1,10 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { type ReactElement, useState } from 'react';
 
 import { AccountDeletionScreen } from '@/components/screens/account/AccountDeletionScreen';
 import { NameScreen } from '@/components/screens/session/NameScreen';
 import { ProfileLoadingScreen } from '@/components/screens/session/ProfileLoadingScreen';
 import { SignInScreen } from '@/components/screens/session/SignInScreen';
+import { SheetHost } from '@/components/ui/SheetHost';
 import { useOpenPendingLink, useRecordPendingLink } from '@/hooks/listings/usePendingLink';
 import { useSession } from '@/hooks/session/useAuth';
 import { ProfileProvider, useProfileQuery } from '@/hooks/users/useProfile';
@@ -34,11 +34,11 @@ function ProfileGate({ userId, suggestedName }: ProfileGateProps): ReactElement 
   if (query.data === null) return <NameScreen suggestedName={suggestedName} />;
   return (
     <ProfileProvider value={query.data}>
-      <BottomSheetModalProvider>
+      <SheetHost>
         <LocationGate>
           <SignedInStack />
         </LocationGate>
-      </BottomSheetModalProvider>
+      </SheetHost>
     </ProfileProvider>
   );
 }

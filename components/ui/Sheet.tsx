@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PAGE_MARGIN } from '@/constants/theme';
 import { useHardwareBack } from '@/hooks/core/useHardwareBack';
 
+import { useRegisterSheet } from './SheetHost';
 import { Text } from './Text';
 import { ThemeScope, useScopeScheme, useThemeColors } from './ThemeScope';
 
@@ -44,6 +45,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const modalRef = useRef<BottomSheetModal>(null);
 
   useHardwareBack(onClose);
+  useRegisterSheet();
   useEffect(() => {
     Keyboard.dismiss();
     modalRef.current?.present();
