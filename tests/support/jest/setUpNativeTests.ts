@@ -2,6 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
+import { activateAccountStorage } from '@/state/accountStorage';
+
 import { setNetworkType } from '../mocks/network';
 import { WAIT_TIMEOUT_MS } from '../waitUntil';
 
@@ -9,9 +11,12 @@ declare const nodeNetworkGlobals: object;
 
 Object.assign(globalThis, nodeNetworkGlobals);
 
+// The library's mock renders a sheet in place. On a phone it is in a portal, outside its screen.
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+  BottomSheetModal: jest.requireActual('@gorhom/portal').Portal,
+  BottomSheetModalProvider: jest.requireActual('@gorhom/portal').PortalProvider,
 }));
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -30,8 +35,8 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
-// The app's real timeouts run against shared emulators, which can stall. The first failure is logged.
-jest.retryTimes(1, { logErrorsBeforeRetry: true });
+// React's development build captures a stack for every element, and jest's limit is 100 frames.
+Error.stackTraceLimit = 10;
 
 configure({ asyncUtilTimeout: WAIT_TIMEOUT_MS });
 
@@ -39,5 +44,7 @@ beforeEach(async () => {
   setNetworkType('WIFI');
   // No app is mounted to pass the change on, and a test's own API calls check this state.
   onlineManager.setOnline(true);
+  // Otherwise a throttled write of the previous test's app could land in the cleared storage.
+  await activateAccountStorage(null);
   await AsyncStorage.clear();
 });
