@@ -56,7 +56,9 @@ runScript(async () => {
     console.log('Seeding…');
     await seedEmulators(emulators, { storesCsvPath });
     console.log(`Emulator log: ${emulators.logPath}`);
-    console.log(`Browser preview: http://localhost:${METRO_PORT}`);
+    console.log(
+      `Starting Metro, which serves the browser preview at http://localhost:${METRO_PORT}…`,
+    );
     return await runMetro(isLoopback);
   } finally {
     console.log('Stopping the Firebase emulators…');

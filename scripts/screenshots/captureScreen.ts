@@ -2,6 +2,8 @@ import path from 'node:path';
 
 import type { Page } from 'playwright-core';
 
+import { listAccessibilityViolations } from './listAccessibilityViolations';
+
 export const THEMES = ['light', 'dark'] as const;
 export type Theme = (typeof THEMES)[number];
 
@@ -12,6 +14,7 @@ export interface Screenshot {
   name: string;
   theme: Theme;
   path: string;
+  accessibilityViolations: string[];
 }
 
 async function waitForVisibleImages(page: Page): Promise<void> {
@@ -46,7 +49,8 @@ export async function captureScreen(
     await page.waitForTimeout(TRANSITION_DELAY_MS);
     const screenshotPath = path.join(outputDirectory, `${name}.${theme}.png`);
     await page.screenshot({ path: screenshotPath });
-    screenshots.push({ name, theme, path: screenshotPath });
+    const accessibilityViolations = await listAccessibilityViolations(page);
+    screenshots.push({ name, theme, path: screenshotPath, accessibilityViolations });
   }
   await setTheme(page, themes[0]);
   return screenshots;

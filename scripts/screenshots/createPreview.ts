@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Page, Route } from 'playwright-core';
+import type { Route } from 'playwright-core';
 
 import type { EmulatorPorts } from '@/dev/emulators';
 import type { PreviewOptions } from '@/dev/preview/previewWindow';
@@ -14,12 +14,14 @@ import type { BackendService, Preview } from './scenario';
 
 const DEFAULT_FAULT_SERVICES: BackendService[] = ['firestore', 'functions'];
 
-interface PreviewDependencies {
-  page: Page;
+/** What Chromium and Firestore log when a scenario breaks the network. */
+const NETWORK_ERROR_PATTERN = /Failed to load resource: net::|@firebase\/firestore/;
+
+interface PreviewDependencies extends Pick<
+  Preview,
+  'page' | 'captureScreen' | 'expectConsoleError'
+> {
   ports: EmulatorPorts;
-  captureScreen: Preview['captureScreen'];
-  /** Called when the scenario breaks the network on purpose. */
-  onNetworkFault: () => void;
 }
 
 async function createUser(overrides: Partial<User> = {}): Promise<GoogleAccount> {
@@ -48,13 +50,13 @@ async function createUser(overrides: Partial<User> = {}): Promise<GoogleAccount>
 }
 
 export function createPreview(dependencies: PreviewDependencies): Preview {
-  const { page, ports, captureScreen, onNetworkFault } = dependencies;
+  const { page, ports, captureScreen, expectConsoleError } = dependencies;
 
   async function interceptBackend(
     services: BackendService[],
     handleRequest: (route: Route) => unknown,
   ): Promise<void> {
-    onNetworkFault();
+    expectConsoleError(NETWORK_ERROR_PATTERN);
     const isIntercepted = (url: URL): boolean =>
       services.some((service) => Number(url.port) === ports[service]);
     await page.route(isIntercepted, handleRequest);
@@ -66,6 +68,7 @@ export function createPreview(dependencies: PreviewDependencies): Preview {
     page,
     firestore: createServerContext().firestore,
     captureScreen,
+    expectConsoleError,
     createUser,
     async openApp(path, login) {
       const account = typeof login === 'string' ? TEST_LOGINS[login] : login;
@@ -82,7 +85,7 @@ export function createPreview(dependencies: PreviewDependencies): Preview {
     },
     // Only the reported state changes, so images keep loading, as they do from a phone's cache.
     async setOnline(isOnline) {
-      onNetworkFault();
+      expectConsoleError(NETWORK_ERROR_PATTERN);
       await page.evaluate((value) => {
         Object.defineProperty(navigator, 'onLine', { value, configurable: true });
         window.dispatchEvent(new Event(value ? 'online' : 'offline'));

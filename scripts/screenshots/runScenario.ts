@@ -11,9 +11,6 @@ import type { Scenario } from './scenario';
 const VIEWPORT_HEIGHT = 844;
 const ACTION_TIMEOUT_MS = 45_000;
 
-/** What Chromium and Firestore log when a scenario breaks the network. */
-const NETWORK_ERROR_PATTERN = /Failed to load resource: net::|@firebase\/firestore/;
-
 /** A callable reports an expected refusal with status 400, which Chromium logs as an error. */
 const REFUSAL_PATTERN = /Failed to load resource: .* status of 400/;
 
@@ -25,7 +22,7 @@ export interface RunSettings {
   width: number;
 }
 
-/** Runs `scenario` in a new browser context. Its failure and console errors are in `errors`. */
+/** Runs `scenario` in a new browser context. `errors` also has console and accessibility errors. */
 export async function runScenario(
   { browser, previewUrl, ports, themes, width }: RunSettings,
   outputDirectory: string,
@@ -45,14 +42,14 @@ export async function runScenario(
 
   const screenshots: Screenshot[] = [];
   const errors = new Set<string>();
-  let hasNetworkFault = false;
+  const expectedPatterns: RegExp[] = [];
 
   page.on('pageerror', (error) => errors.add(error.stack ?? error.message));
   page.on('console', (message) => {
     const text = message.text();
     const { url } = message.location();
     const isRefusal = REFUSAL_PATTERN.test(text) && url.includes(`:${ports.functions}/`);
-    const isExpected = isRefusal || (hasNetworkFault && NETWORK_ERROR_PATTERN.test(text));
+    const isExpected = isRefusal || expectedPatterns.some((pattern) => pattern.test(text));
     if (message.type() === 'error' && !isExpected) errors.add(`${text} (${url})`);
   });
 
@@ -62,9 +59,7 @@ export async function runScenario(
     async captureScreen(name) {
       screenshots.push(...(await captureScreen(page, outputDirectory, name, themes)));
     },
-    onNetworkFault() {
-      hasNetworkFault = true;
-    },
+    expectConsoleError: (pattern) => expectedPatterns.push(pattern),
   });
 
   try {
@@ -73,6 +68,10 @@ export async function runScenario(
     const failurePath = path.join(outputDirectory, `${scenarioName}.failure.png`);
     await page.screenshot({ path: failurePath });
     errors.add(`${String(error)}\nScreen at the failure: ${failurePath}`);
+  }
+
+  for (const { name, theme, accessibilityViolations } of screenshots) {
+    accessibilityViolations.forEach((violation) => errors.add(`${name}.${theme}: ${violation}`));
   }
 
   const result = { screenshots, errors: [...errors] };

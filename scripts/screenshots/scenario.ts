@@ -21,6 +21,8 @@ export interface Preview {
   waitForText(text: string | RegExp): Promise<void>;
   /** Writes the current screen in each theme. */
   captureScreen(name: string): Promise<void>;
+  /** Keeps later console errors that match `pattern` from failing the scenario. */
+  expectConsoleError(pattern: RegExp): void;
   /** Creates a user with no history, at the shopper's location, for `openApp`. */
   createUser(overrides?: Partial<User>): Promise<GoogleAccount>;
   /** Grants the location permission and sets the device's position. */

@@ -25,6 +25,20 @@ const scenarios: Scenarios = {
     await page.getByRole('button', { name: 'Continue' }).click();
     await captureScreen('display-name-invalid');
   },
+
+  async crash({ page, openApp, navigateTo, waitForText, captureScreen, expectConsoleError }) {
+    await openApp('/profile', 'shopper');
+    await waitForText('Sign out');
+
+    expectConsoleError(/Simulated render error/);
+    await page.addStyleTag({ content: '#error-overlay, #error-toast { display: none }' });
+    await page.evaluate(
+      'Intl.DateTimeFormat = function () { throw Error("Simulated render error"); }',
+    );
+    await navigateTo('/bills');
+    await waitForText('Something broke');
+    await captureScreen('crash');
+  },
 };
 
 export default scenarios;
