@@ -22,6 +22,8 @@ interface EntrySummaryProps {
   entry: InboxEntry;
   now: number;
   isNew?: boolean;
+  /** Truncates the requirement's text. */
+  maxLineCount?: number;
   /** The icon buttons at the end of the first line. */
   children?: ReactNode;
 }
@@ -31,6 +33,7 @@ export function EntrySummary({
   entry,
   now,
   isNew = false,
+  maxLineCount,
   children,
 }: EntrySummaryProps): ReactElement {
   const { t } = useTranslation();
@@ -52,7 +55,9 @@ export function EntrySummary({
         </View>
         <View className="-my-3 -mr-3 flex-row">{children}</View>
       </View>
-      <Text variant="quote">{entry.text}</Text>
+      <Text variant="quote" numberOfLines={maxLineCount}>
+        {entry.text}
+      </Text>
       <RequirementPhotos urls={entry.photoUrls} category={entry.category} />
     </>
   );

@@ -43,10 +43,11 @@ function OwnReply({ reply }: { reply: ReplyContent }): ReactElement {
 interface InboxEntryCardProps {
   entry: InboxEntry;
   isNew: boolean;
+  maxLineCount?: number;
 }
 
 /** Its mutations belong to one entry, so a recycling list gives it that entry's `key`. */
-export function InboxEntryCard({ entry, isNew }: InboxEntryCardProps): ReactElement {
+export function InboxEntryCard({ entry, isNew, maxLineCount }: InboxEntryCardProps): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const isOnline = useIsOnline();
@@ -58,7 +59,7 @@ export function InboxEntryCard({ entry, isNew }: InboxEntryCardProps): ReactElem
 
   return (
     <Card className="gap-2.5">
-      <EntrySummary entry={entry} now={now} isNew={isNew && !isReplied}>
+      <EntrySummary entry={entry} now={now} isNew={isNew && !isReplied} maxLineCount={maxLineCount}>
         <MoreButton
           store={null}
           target={{ targetType: 'requirement', targetId: entry.requirementId }}

@@ -17,6 +17,9 @@ import { joinDetails } from '@/locales/format';
 import { InboxEntryCard } from './InboxEntryCard';
 import { RequirementSkeleton } from './RequirementSkeleton';
 
+/** The inbox and the reply form show the whole text. */
+const PREVIEW_LINE_COUNT = 3;
+
 /** The "People are asking" section of My Store: the newest unanswered entry. */
 export function InboxPreview(): ReactElement {
   const { t } = useTranslation();
@@ -40,7 +43,14 @@ export function InboxPreview(): ReactElement {
       {!list.items && (
         <QueryFallback query={list} skeleton={<RequirementSkeleton cardCount={1} />} />
       )}
-      {entry && <InboxEntryCard key={entry.id} entry={entry} isNew={false} />}
+      {entry && (
+        <InboxEntryCard
+          key={entry.id}
+          entry={entry}
+          isNew={false}
+          maxLineCount={PREVIEW_LINE_COUNT}
+        />
+      )}
       {list.items?.length === 0 && (
         <Card className="flex-row items-center gap-3">
           <Icon icon={Inbox} tone="muted" />
