@@ -4,13 +4,16 @@ import { toQR } from 'toqr';
 
 import { THEME_COLORS } from '@/constants/theme';
 
+/** Level H restores 30% of a damaged code. `toqr` does not export its `ECLevel` enum. */
+const ERROR_CORRECTION_LEVEL_H = 2;
+
 interface QrCodeProps {
   value: string;
   size: number;
 }
 
 function buildModulePath(value: string): { path: string; sideCount: number } {
-  const modules = toQR(value);
+  const modules = toQR(value, ERROR_CORRECTION_LEVEL_H);
   const sideCount = Math.sqrt(modules.length);
   const squares = Array.from(modules, (isDark, index) =>
     isDark ? `M${index % sideCount} ${Math.floor(index / sideCount)}h1v1h-1z` : '',
