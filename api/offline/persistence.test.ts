@@ -165,9 +165,9 @@ describe('the persisted cache', () => {
   it('does not grow with 5,000 older bills, or with the areas that were visited', async () => {
     const queryClient = await startClient();
     const scope = { party: 'userId', partyId: 'shopper', filter: null } as const;
-    const pages = [{ items: Array(5000).fill(buildBill()), nextCursor: null }];
+    const page = { items: Array(5000).fill(buildBill()), nextCursor: null };
     const filters = { category: null, isOpenNow: false };
-    await loadQuery(queryClient, billKeys.older(scope, null), { pages, pageParams: [null] });
+    await loadQuery(queryClient, [...billKeys.allOlder, scope, 5000], page);
     await loadQuery(queryClient, nearbyStoreKeys.list(storeList.area, filters), storeList);
     await loadQuery(queryClient, BILLS_KEY, billPage);
 
