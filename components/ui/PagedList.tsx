@@ -8,6 +8,7 @@ import { View } from 'react-native';
 
 import { PAGE_MARGIN } from '@/constants/theme';
 
+import { ListCell } from './ListCell';
 import { Notice } from './Notice';
 import { QueryFallback, type QueryStatus, RefreshFailedNotice } from './QueryState';
 import { CardListSkeleton } from './Skeleton';
@@ -111,6 +112,10 @@ export function PagedList<Item extends { id: string }>({
           {footer}
         </>
       }
+      CellRendererComponent={ListCell}
+      // When `data` shrinks, FlashList can keep a pooled cell at an index past its end, and throws
+      // "not enough layouts" (Shopify/flash-list#2440). Cells are still reused within one update.
+      maxItemsInRecyclePool={0}
       onEndReached={loadNextPage}
       refreshControl={refreshControl}
       // The default would keep the old first item in view and hide a new one above it.
