@@ -2,17 +2,14 @@ import {
   type ImagePickerResult,
   launchCameraAsync,
   launchImageLibraryAsync,
-  requestCameraPermissionsAsync,
 } from 'expo-image-picker';
 
-import { RefusalError } from '@/domain/refusal';
-
+import { requireCameraPermission } from './cameraPermission';
 import { preparePhoto } from './preparePhoto';
 import type { PhotoPicker } from './types';
 
 async function launchCamera(): Promise<ImagePickerResult> {
-  const { granted, status } = await requestCameraPermissionsAsync();
-  if (!granted) throw new RefusalError('camera_refused', `The camera permission is ${status}`);
+  await requireCameraPermission();
   return launchCameraAsync({ mediaTypes: 'images' });
 }
 

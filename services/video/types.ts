@@ -4,7 +4,7 @@ import type { PhotoSource } from '@/services/photoPicker/types';
 
 export type VideoStatus = 'loading' | 'ready' | 'error';
 
-/** A looping player that fills its parent, is transparent until it has a frame, and owns one decoder. */
+/** A looping player that fills its parent and is transparent until it has a frame. */
 export interface VideoPlayerProps {
   uri: string;
   isPlaying: boolean;
@@ -20,7 +20,10 @@ export interface PickedVideo extends VideoMetadata {
 }
 
 export interface VideoPicker {
-  /** Resolves with `null` if the user cancels. Rejects with `camera_refused` without permission. */
+  /**
+   * Resolves with a copy of the video that has no location metadata, or `null` if the user cancels.
+   * Rejects with the reason `camera_refused` without the permission.
+   */
   pickVideo(source: PhotoSource): Promise<PickedVideo | null>;
   createThumbnail(uri: string): Promise<LocalPhoto>;
   /** Picked files are in the cache directory, which the system may clear. */

@@ -1,16 +1,17 @@
-import { File } from 'expo-file-system';
+import { File, FileMode } from 'expo-file-system';
 import {
   type ImagePickerResult,
   launchCameraAsync,
   launchImageLibraryAsync,
-  requestCameraPermissionsAsync,
 } from 'expo-image-picker';
 import { createVideoPlayer, type VideoPlayer } from 'expo-video';
 
+import { eraseVideoMetadata } from '@/domain/media/eraseVideoMetadata';
 import { VIDEO_CONTENT_TYPES } from '@/domain/media/mediaFile';
 import { VIDEO_LIMITS } from '@/domain/reels/videoLimits';
 import { RefusalError } from '@/domain/refusal';
 import { applyTimeout } from '@/domain/time/timeout';
+import { requireCameraPermission } from '@/services/photoPicker/cameraPermission';
 import { preparePhoto } from '@/services/photoPicker/preparePhoto';
 
 import type { VideoPicker } from './types';
@@ -30,9 +31,18 @@ function waitUntilReady(player: VideoPlayer): Promise<void> {
 }
 
 async function recordVideo(): Promise<ImagePickerResult> {
-  const { granted, status } = await requestCameraPermissionsAsync();
-  if (!granted) throw new RefusalError('camera_refused', `The camera permission is ${status}`);
+  await requireCameraPermission();
   return launchCameraAsync({ mediaTypes: 'videos', videoMaxDuration: VIDEO_LIMITS.maxSeconds });
+}
+
+/** On both platforms the picker returns a copy in the app's cache, never the gallery's file. */
+function erasePickedMetadata(file: File): void {
+  const handle = file.open(FileMode.ReadWrite);
+  try {
+    eraseVideoMetadata(handle, file.size);
+  } finally {
+    handle.close();
+  }
 }
 
 export const videoPicker: VideoPicker = {
@@ -46,8 +56,10 @@ export const videoPicker: VideoPicker = {
     const { uri, mimeType, duration } = asset;
     const contentType = VIDEO_CONTENT_TYPES.find((type) => type === (mimeType ?? 'video/mp4'));
     if (!contentType) throw new RefusalError('reel_not_video', `Unsupported mimeType ${mimeType}`);
+    const file = new File(uri);
+    erasePickedMetadata(file);
     // Both platforms report `duration` in milliseconds. If it is unknown, the server decides.
-    const metadata = { durationMs: duration ?? 0, byteCount: new File(uri).size };
+    const metadata = { durationMs: duration ?? 0, byteCount: file.size };
     return { video: { kind: 'video', uri, contentType }, ...metadata };
   },
 

@@ -1,25 +1,21 @@
 import { CustomSource, Input, MP4, QTFF } from 'mediabunny';
 
+import { MAX_BOX_HEADER_BYTE_COUNT, parseBoxHeader } from '@/domain/media/boxHeader';
 import { RefusalError } from '@/domain/refusal';
 
 /** Reads the bytes from `start` up to, but excluding, `end`. Rejects with a `RefusalError`. */
 export type ByteRangeReader = (start: number, end: number) => Promise<Uint8Array>;
 
-/** A box's 32-bit size and its type, then a 64-bit size if the first is 1. */
-const BOX_HEADER_BYTE_COUNT = 16;
 const MEDIA_BOX_TYPES = ['mdat', 'moof', 'moov'];
 
 /** mediabunny reads a truncated file as a shorter video, so the top-level boxes are checked here. */
 async function assertCompleteFile(readRange: ByteRangeReader, byteCount: number): Promise<void> {
   let offset = 0;
-  while (offset + BOX_HEADER_BYTE_COUNT <= byteCount) {
-    const header = Buffer.from(await readRange(offset, offset + BOX_HEADER_BYTE_COUNT));
-    const type = header.toString('latin1', 4, 8);
-    const shortSize = header.readUInt32BE(0);
-    // A size of 0 means that the box extends to the end of the file.
-    const size = shortSize === 1 ? Number(header.readBigUInt64BE(8)) : shortSize;
-    if (size === 0) return;
-    offset += size;
+  while (offset + MAX_BOX_HEADER_BYTE_COUNT <= byteCount) {
+    const header = parseBoxHeader(await readRange(offset, offset + MAX_BOX_HEADER_BYTE_COUNT));
+    if (!header || header.byteCount === null) return;
+    const { type } = header;
+    offset += header.byteCount;
     if (offset > byteCount && MEDIA_BOX_TYPES.includes(type)) {
       throw new Error(`The ${type} box ends at byte ${offset}, past byteCount ${byteCount}`);
     }
