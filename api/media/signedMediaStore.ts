@@ -6,6 +6,7 @@ import {
   type UploadRequest,
   type UploadTarget,
 } from '@/domain/media/endpoints';
+import { PHOTO_CONTENT_TYPE } from '@/domain/media/mediaFile';
 import { RefusalError } from '@/domain/refusal';
 import type { Backend } from '@/services/backend/types';
 import { assertNotCancelled } from '@/services/media/cancellation';
@@ -22,9 +23,9 @@ function buildUploadRequest(
   file: LocalPhoto | LocalVideo,
 ): UploadRequest {
   const byteCount = transport.getByteCount(file.uri);
-  return file.kind === 'photo'
-    ? { kind: 'photo', byteCount, smallByteCount: transport.getByteCount(file.smallUri) }
-    : { kind: 'video', byteCount, contentType: file.contentType };
+  if (file.kind === 'video') return { kind: 'video', byteCount, contentType: file.contentType };
+  const smallByteCount = transport.getByteCount(file.smallUri);
+  return { kind: 'photo', byteCount, smallByteCount, contentType: PHOTO_CONTENT_TYPE };
 }
 
 async function sendFile(

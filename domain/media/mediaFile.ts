@@ -7,7 +7,9 @@ export const MEGABYTE = 1024 * 1024;
 
 /** The longer side, in pixels, of each version of a photo. */
 export const PHOTO_MAX_SIDES = { large: 1600, small: 480 };
-export const PHOTO_CONTENT_TYPE = 'image/jpeg';
+export const PHOTO_CONTENT_TYPE = 'image/webp';
+/** The type of a photo whose upload request names none, as in earlier app versions. */
+export const DEFAULT_PHOTO_CONTENT_TYPE = 'image/jpeg';
 export const PHOTO_MAX_BYTE_COUNT = 5 * MEGABYTE;
 export const SMALL_PHOTO_MAX_BYTE_COUNT = 1 * MEGABYTE;
 
@@ -20,6 +22,7 @@ export const UNUSED_FILE_LIFETIME_MS = 7 * DAY_MS;
 
 export const FILE_EXTENSIONS = {
   'image/jpeg': 'jpg',
+  'image/webp': 'webp',
   'video/mp4': 'mp4',
   'video/quicktime': 'mov',
 };
@@ -31,12 +34,13 @@ export type MediaStatus = z.infer<typeof mediaStatusSchema>;
 /** The server's record of who owns an upload. */
 export const mediaFileSchema = z.object({
   id: idSchema,
-  userId: idSchema,
+  /** `null` once the account is deleted, while an upload in progress could still store the file. */
+  userId: idSchema.nullable(),
   kind: z.enum(['photo', 'video']),
   url: mediaUrlSchema,
   /** The storage keys: the file at `url` first, then a photo's small version. */
   objectKeys: z.array(z.string()),
-  /** When the file goes unless a document uses it; `null` once the sweep has found a use. */
+  /** When the file is removed unless a document uses it; `null` once the sweep has found a use. */
   expiresAt: timestampSchema.nullable(),
   createdAt: timestampSchema,
 });

@@ -1,4 +1,4 @@
-/** Every photo `NAME.jpg` has a version for lists at `NAME.small.jpg`. */
+/** Every photo `NAME.EXTENSION` has a version for lists at `NAME.small.EXTENSION`. */
 export function getSmallPhotoUrl(url: string): string {
-  return url.replace(/\.jpg$/, '.small.jpg');
+  return url.replace(/\.(jpg|webp)$/, '.small.$1');
 }

@@ -1,7 +1,7 @@
 import type { UploadTarget } from '@/domain/media/endpoints';
 import type { MediaStatus, VideoContentType } from '@/domain/media/mediaFile';
 
-/** Both JPEG versions of a photo, on the device. */
+/** Both versions of a photo on the device, encoded as `PHOTO_CONTENT_TYPE`. */
 export interface LocalPhoto {
   kind: 'photo';
   uri: string;

@@ -3,12 +3,13 @@ import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipula
 import { PHOTO_MAX_SIDES } from '@/domain/media/mediaFile';
 import type { LocalPhoto } from '@/services/media/types';
 
-const JPEG_QUALITY = 0.8;
+/** JPEG has no alpha channel, and on a phone the manipulator cannot fill a background. */
+const SAVE_OPTIONS = { format: SaveFormat.WEBP, compress: 0.8 };
 
 /** A file's URI, or a native image such as a video's thumbnail. */
 type ImageSource = Parameters<typeof ImageManipulator.manipulate>[0];
 
-/** Decodes `source`, lends the bitmap to `readImage`, and frees its native memory. */
+/** Decodes `source`, passes the bitmap to `readImage`, and frees its native memory. */
 async function renderImage<T>(
   source: ImageSource,
   size: { width: number } | { height: number } | null,
@@ -28,9 +29,7 @@ async function saveVersion(original: ImageRef, maxSide: number): Promise<string>
   const { width, height } = original;
   const size =
     width >= height ? { width: Math.min(width, maxSide) } : { height: Math.min(height, maxSide) };
-  const { uri } = await renderImage(original, size, (image) =>
-    image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY }),
-  );
+  const { uri } = await renderImage(original, size, (image) => image.saveAsync(SAVE_OPTIONS));
   return uri;
 }
 

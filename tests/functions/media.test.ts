@@ -6,6 +6,7 @@ import {
   UNUSED_FILE_LIFETIME_MS,
   VIDEO_MAX_BYTE_COUNT,
 } from '@/domain/media/mediaFile';
+import { DAY_MS } from '@/domain/time/durations';
 import { getMediaStatus } from '@/functions/src/media/ownedFiles';
 import { MEDIA_HOLDERS } from '@/functions/src/media/references';
 import {
@@ -24,7 +25,12 @@ import { writeDocument } from '@/tests/support/documents';
 import { createHandlerContext } from '@/tests/support/handlerContext';
 import { createMemoryObjectStorage } from '@/tests/support/memoryObjectStorage';
 
-const PHOTO = { kind: 'photo', byteCount: 2000, smallByteCount: 200 } as const;
+const PHOTO = {
+  kind: 'photo',
+  byteCount: 2000,
+  smallByteCount: 200,
+  contentType: 'image/webp',
+} as const;
 const VIDEO = { kind: 'video', byteCount: 5000, contentType: 'video/mp4' } as const;
 
 let firestore: Firestore;
@@ -51,13 +57,27 @@ beforeEach(async () => {
   firestore = await resetIsolatedFirestore();
   storage = createMemoryObjectStorage();
   owner = await createOwner('owner', 'store');
-  await createOwner('rival', 'rivalStore');
+  await createOwner('otherOwner', 'otherStore');
   ({ url } = await signUpload(owner, storage, PHOTO));
 });
 
 describe('signUpload', () => {
   it('names the file by a random ID alone', () => {
-    expect(url).toMatch(/^https:\/\/media\.example\/[0-9a-f]{32}\.jpg$/);
+    expect(url).toMatch(/^https:\/\/media\.example\/[0-9a-f]{32}\.webp$/);
+  });
+
+  it('signs both versions as JPEG for a photo without a contentType', async () => {
+    const { smallTarget } = await signUpload(owner, storage, { ...PHOTO, contentType: undefined });
+
+    expect(smallTarget?.url).toMatch(/\.small\.jpg$/);
+  });
+
+  it('refuses a caller whose account deletion started after the request arrived', async () => {
+    await firestore.doc('users/owner').update({ isDeleting: true });
+
+    await expect(signUpload(owner, storage, PHOTO)).rejects.toMatchObject({
+      reason: 'profile_missing',
+    });
   });
 
   it.each([
@@ -89,13 +109,13 @@ describe('a dropped photo', () => {
   });
 
   it('stays when another user dropped it from their product', async () => {
-    await handleProductDeletion('rivalStore');
+    await handleProductDeletion('otherStore');
 
     expect(await getMediaStatus(owner, storage, url)).toBe('uploaded');
   });
 
   it('is removed although another user’s product refers to it', async () => {
-    const product = buildProduct({ storeId: 'rivalStore', imageUrls: [url] });
+    const product = buildProduct({ storeId: 'otherStore', imageUrls: [url] });
     await writeDocument(firestore, 'products', product);
 
     await handleProductDeletion('store');
@@ -146,6 +166,16 @@ describe('the sweep', () => {
     objects.forEach(([key, byteCount]) => storage.byteCounts.set(key, byteCount));
 
     await sweepAfter(UNUSED_FILE_LIFETIME_MS);
+
+    expect(storage.byteCounts.size).toBe(0);
+  });
+
+  it('removes a file whose upload completed after the deletion of its account', async () => {
+    const objects = [...storage.byteCounts];
+    await removeUserFiles(firestore, storage, 'owner');
+    objects.forEach(([key, byteCount]) => storage.byteCounts.set(key, byteCount));
+
+    await sweepAfter(DAY_MS);
 
     expect(storage.byteCounts.size).toBe(0);
   });

@@ -48,6 +48,7 @@ export async function findHolderUserId(
 
 /** Only the uploader's own documents count, so that nobody else can keep a file from removal. */
 export async function isFileInUse(firestore: Firestore, file: MediaFile): Promise<boolean> {
+  if (file.userId === null) return false;
   const user = await firestore.collection('users').doc(file.userId).get();
   const ownerValues = { userId: file.userId, ownerId: file.userId, storeId: user.get('storeId') };
   const queries = Object.values<MediaHolder>(MEDIA_HOLDERS)

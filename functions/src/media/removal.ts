@@ -1,13 +1,16 @@
 import type { DocumentData, Firestore, Query } from 'firebase-admin/firestore';
 
-import { parseDocuments } from '@/domain/documents/conversion';
+import { convertToDocumentData, parseDocuments } from '@/domain/documents/conversion';
 import { type MediaFile, mediaFileSchema } from '@/domain/media/mediaFile';
+import { DAY_MS } from '@/domain/time/durations';
 
 import type { ObjectStorage } from './objectStorage';
 import { findOwnedFile } from './ownedFiles';
 import { findHolderUserId, isFileInUse, listMediaUrls, type MediaHolder } from './references';
 
 const PAGE_SIZE = 50;
+/** An upload that was signed this long ago is taken to have ended. */
+const MAX_UPLOAD_DURATION_MS = DAY_MS;
 
 interface RemovalContext {
   firestore: Firestore;
@@ -18,7 +21,7 @@ async function removeObjects(storage: ObjectStorage, file: MediaFile): Promise<v
   await Promise.all(file.objectKeys.map((key) => storage.removeObject(key)));
 }
 
-/** The record goes last, so that a failed removal is found again. */
+/** The record is deleted last, so that a failed removal is found again. */
 async function removeFile(
   firestore: Firestore,
   storage: ObjectStorage,
@@ -86,13 +89,20 @@ export function removeAbandonedFiles(
   );
 }
 
-/** Removes every upload of `userId`, in use or not. It resumes after an interruption. */
+/**
+ * Removes every upload of `userId`, in use or not. It resumes after an interruption. A recent
+ * upload can still complete, so its record stays for the sweep, without its user.
+ */
 export function removeUserFiles(
   firestore: Firestore,
   storage: ObjectStorage,
   userId: string,
 ): Promise<void> {
-  return drainFiles(firestore.collection('mediaFiles').where('userId', '==', userId), (file) =>
-    removeFile(firestore, storage, file),
-  );
+  const mediaFiles = firestore.collection('mediaFiles');
+  return drainFiles(mediaFiles.where('userId', '==', userId), async (file) => {
+    if (file.expiresAt === null) return removeFile(firestore, storage, file);
+    await removeObjects(storage, file);
+    const expiresAt = file.createdAt + MAX_UPLOAD_DURATION_MS;
+    await mediaFiles.doc(file.id).set(convertToDocumentData({ ...file, userId: null, expiresAt }));
+  });
 }

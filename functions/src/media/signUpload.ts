@@ -3,10 +3,10 @@ import { randomBytes } from 'node:crypto';
 import { convertToDocumentData } from '@/domain/documents/conversion';
 import type { SignedUpload, UploadRequest } from '@/domain/media/endpoints';
 import {
+  DEFAULT_PHOTO_CONTENT_TYPE,
   FILE_EXTENSIONS,
   type MediaFile,
   MEGABYTE,
-  PHOTO_CONTENT_TYPE,
   PHOTO_MAX_BYTE_COUNT,
   SMALL_PHOTO_MAX_BYTE_COUNT,
   UNUSED_FILE_LIFETIME_MS,
@@ -17,7 +17,8 @@ import { RefusalError } from '@/domain/refusal';
 import { HOUR_MS } from '@/domain/time/durations';
 
 import type { UserContext } from '../platform/callable';
-import { consumeRateLimit, type RateLimit } from '../platform/rateLimit';
+import { checkRateLimit, type RateLimit } from '../platform/rateLimit';
+import { readActiveUser } from '../users/readActiveUser';
 import type { ObjectDescription, ObjectStorage } from './objectStorage';
 
 export const UPLOAD_RATE_LIMITS: Record<UploadRequest['kind'], RateLimit> = {
@@ -45,7 +46,7 @@ function describeObjects(
   id: string,
   request: UploadRequest,
 ): { main: ObjectDescription; small: ObjectDescription | null } {
-  const type = request.kind === 'video' ? request.contentType : PHOTO_CONTENT_TYPE;
+  const type = request.contentType ?? DEFAULT_PHOTO_CONTENT_TYPE;
   const key = `${id}.${FILE_EXTENSIONS[type]}`;
   if (request.kind === 'video') {
     return {
@@ -79,8 +80,13 @@ export async function signUpload(
     createdAt: now,
   };
 
-  await consumeRateLimit(context, UPLOAD_RATE_LIMITS[request.kind]);
-  await firestore.collection('mediaFiles').doc(id).create(convertToDocumentData(file));
+  // Reading the profile here orders the record before an account deletion, which then finds it.
+  await firestore.runTransaction(async (transaction) => {
+    await readActiveUser(context, transaction);
+    const addUses = await checkRateLimit(context, transaction, UPLOAD_RATE_LIMITS[request.kind]);
+    addUses(1);
+    transaction.create(firestore.collection('mediaFiles').doc(id), convertToDocumentData(file));
+  });
   return {
     url: file.url,
     target: await storage.signUpload(main),
