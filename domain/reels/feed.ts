@@ -4,11 +4,16 @@ import { type Circle, isInCircle } from '@/domain/geo/coordinates';
 import { getCoveringPrefixes } from '@/domain/geo/geohashPrefixes';
 import type { ReelListing } from '@/domain/listings/listing';
 
+import { type BoundingBox, getBoundingBox } from './boundingBox';
+
 export const FEED_PAGE_SIZE = 10;
 /** Bounds a page's reads where nearly every reel that the queries return is outside the area. */
 export const MAX_ROUND_COUNT = 14;
 
-export type ReelFilter = { storeIds: string[] } | { geohashPrefixes: string[] };
+/** Firestore allows 100 filters and sort orders in a query, and each store ID repeats 6 filters. */
+const MAX_STORE_ID_COUNT = 15;
+
+export type ReelFilter = { storeIds: string[]; box: BoundingBox } | { geohashPrefixes: string[] };
 
 /** Reads the next reels that match `filter`, newest first. */
 export type ReelReader<Cursor> = (
@@ -38,14 +43,15 @@ export interface FeedPage<Cursor> {
   nextCursor: FeedCursor<Cursor> | null;
 }
 
-/** `maxFilterSize` is the most values that the database accepts in one filter. */
+/** `maxPrefixCount` is the most values that the database accepts in one filter. */
 export function createFeedCursor<Cursor>(
   { area, followedStoreIds }: FeedScope,
-  maxFilterSize: number,
+  maxPrefixCount: number,
 ): FeedCursor<Cursor> {
+  const box = getBoundingBox(area);
   const filters = [
-    ...splitIntoChunks(followedStoreIds, maxFilterSize).map((storeIds) => ({ storeIds })),
-    { geohashPrefixes: getCoveringPrefixes(area, maxFilterSize) },
+    ...splitIntoChunks(followedStoreIds, MAX_STORE_ID_COUNT).map((storeIds) => ({ storeIds, box })),
+    { geohashPrefixes: getCoveringPrefixes(area, maxPrefixCount) },
   ];
   return filters.map((filter) => ({ filter, cursor: null, isExhausted: false, buffer: [] }));
 }
@@ -54,9 +60,8 @@ async function refillScan<Cursor>(
   readReels: ReelReader<Cursor>,
   { area, followedStoreIds }: FeedScope,
   { filter, cursor }: Scan<Cursor>,
-  scanCount: number,
+  pageSize: number,
 ): Promise<Scan<Cursor>> {
-  const pageSize = cursor === null ? getFirstReadSize(FEED_PAGE_SIZE, scanCount) : FEED_PAGE_SIZE;
   const { items, nextCursor } = await readReels(filter, cursor, pageSize);
   const inArea = items.filter((reel) => isInCircle(reel, area));
   if ('geohashPrefixes' in filter) {
@@ -64,11 +69,11 @@ async function refillScan<Cursor>(
     return { filter, cursor: nextCursor, isExhausted: nextCursor === null, buffer };
   }
 
-  // A store's reels share its position, so one reel outside the area rules out the others.
+  // A store's reels share its position, so one reel in a corner of the box rules out the others.
   const distantIds = items.filter((reel) => !inArea.includes(reel)).map(({ storeId }) => storeId);
   const storeIds = filter.storeIds.filter((storeId) => !distantIds.includes(storeId));
   const isExhausted = nextCursor === null || storeIds.length === 0;
-  return { filter: { storeIds }, cursor: nextCursor, isExhausted, buffer: inArea };
+  return { filter: { ...filter, storeIds }, cursor: nextCursor, isExhausted, buffer: inArea };
 }
 
 /** Returns the scans that supply the next reel: the followed stores' while any is unfinished. */
@@ -105,11 +110,10 @@ export async function findFeedPage<Cursor>(
     } else {
       if (roundCount === MAX_ROUND_COUNT) break;
       roundCount += 1;
+      const pageSize = getFirstReadSize(FEED_PAGE_SIZE, currentScans.length);
       scans = await Promise.all(
         scans.map((scan) =>
-          emptyScans.includes(scan)
-            ? refillScan(readReels, scope, scan, currentScans.length)
-            : scan,
+          emptyScans.includes(scan) ? refillScan(readReels, scope, scan, pageSize) : scan,
         ),
       );
     }
