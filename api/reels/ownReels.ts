@@ -5,7 +5,7 @@ import { fetchCount, fetchDocument } from '@/api/core/reads';
 import { commitWrites } from '@/api/core/writes';
 import { idSchema } from '@/domain/documents/fields';
 import { INITIAL_MODERATION_STATE } from '@/domain/moderation/moderationState';
-import { type Reel, type ReelDetails, reelSchema } from '@/domain/reels/reel';
+import { INTERRUPTED_REASON, type Reel, type ReelDetails, reelSchema } from '@/domain/reels/reel';
 import type { Backend } from '@/services/backend/types';
 
 const DENIED_REASON = 'reel_denied';
@@ -75,6 +75,16 @@ export async function saveProcessingReel(
 
 export function markReelFailed(backend: Backend, id: string, failureReason: string): Promise<void> {
   return updateReel(backend, id, { status: 'failed', failureReason });
+}
+
+/** Changes only a reel that is still processing, since the caller's copy can be out of date. */
+export function markReelInterrupted(backend: Backend, id: string): Promise<void> {
+  const reference = doc(backend.firestore, 'reels', id);
+  const fields = { status: 'failed', failureReason: INTERRUPTED_REASON };
+  return commitWrites(backend, DENIED_REASON, async (transaction) => {
+    if ((await transaction.get(reference)).get('status') !== 'processing') return;
+    transaction.update(reference, { ...fields, updatedAt: serverTimestamp() });
+  });
 }
 
 /** Clearing the URLs is what makes the server delete the files. */

@@ -8,12 +8,12 @@ import {
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { PAGING_OPTIONS } from '@/api/core/paging';
+import { type Page, PAGING_OPTIONS } from '@/api/core/paging';
 import {
   fetchLiveReelCount,
   fetchOwnReel,
   fetchOwnReelPage,
-  markReelFailed,
+  markReelInterrupted,
   removeReel,
 } from '@/api/reels/ownReels';
 import { reelKeys } from '@/api/reels/reelKeys';
@@ -31,6 +31,10 @@ import {
 
 const POLL_INTERVAL_MS = 10_000;
 
+function hasProcessingReel({ items }: Page<Reel>): boolean {
+  return items.some(({ status }) => status === 'processing');
+}
+
 export function useOwnReels(): UseInfiniteQueryResult<Reel[]> {
   const backend = useBackend();
   const storeId = useMyStore().id;
@@ -41,9 +45,7 @@ export function useOwnReels(): UseInfiniteQueryResult<Reel[]> {
     select: ({ pages }) => pages.flatMap((page) => page.items),
     // The server can confirm a reel after the list's last read, or after the app stopped waiting.
     refetchInterval: ({ state }) =>
-      (state.error !== null ||
-        state.data?.pages[0]?.items.some(({ status }) => status === 'processing')) &&
-      POLL_INTERVAL_MS,
+      (state.error !== null || state.data?.pages.some(hasProcessingReel)) && POLL_INTERVAL_MS,
   });
 }
 
@@ -87,7 +89,7 @@ export function useOwnReelState(reel: Reel, now: number): OwnReelState {
 
   useEffect(() => {
     // If this write fails, the scheduled function makes it.
-    if (isInterrupted) markReelFailed(backend, reel.id, INTERRUPTED_REASON).catch(() => undefined);
+    if (isInterrupted) markReelInterrupted(backend, reel.id).catch(() => undefined);
   }, [backend, reel.id, isInterrupted]);
 
   if (reel.moderationStatus === 'hidden') return { status: 'hidden' };

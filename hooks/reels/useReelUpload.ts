@@ -53,6 +53,11 @@ function useRunUpload(): (reelId: string, files: ReelFiles) => Promise<void> {
       if (isInvalidVideoError(error)) setPendingReelFiles(reelId, undefined);
       showToast(i18n.t('reels.owner.notPublished', { cause: getErrorMessage(error) }), 'error');
     }
+    // The SDK would answer a new query from an identical one in flight, which can predate the write.
+    await queryClient.refetchQueries(
+      { queryKey, fetchStatus: 'fetching' },
+      { cancelRefetch: false },
+    );
     // The row keeps its progress until the list has the reel's new status.
     await queryClient.invalidateQueries({ queryKey });
     if (!signal.aborted) setRunningUpload(reelId, undefined);

@@ -1,11 +1,15 @@
+import { fetchFeedPage } from '@/api/reels/feed';
+import { fetchOwnReel, markReelInterrupted } from '@/api/reels/ownReels';
 import { PROCESSING_TIMEOUT_MS, type Reel } from '@/domain/reels/reel';
 import { confirmReel } from '@/functions/src/reels/confirmReel';
 import { failInterruptedReels } from '@/functions/src/reels/failInterruptedReels';
-import { resetIsolatedFirestore } from '@/tests/support/adminSdk';
+import { getAdminFirestore, resetIsolatedFirestore } from '@/tests/support/adminSdk';
 import { buildReel } from '@/tests/support/builders/reel';
 import { buildUser } from '@/tests/support/builders/user';
 import { writeDocument } from '@/tests/support/documents';
 import { createHandlerContext } from '@/tests/support/handlerContext';
+import { writeReelListings } from '@/tests/support/reelListings';
+import { createTestStoreOwner } from '@/tests/support/testUsers';
 
 const INPUT = { reelId: 'reel', videoUrl: 'new.mp4' };
 const inspectShortClip = async () => ({ durationMs: 5000, byteCount: 1000 });
@@ -80,3 +84,29 @@ it.each([
     expect(await readReel()).toMatchObject({ status: expected });
   },
 );
+
+it('keeps the reason of a failed reel when markReelInterrupted acts on a stale copy', async () => {
+  const { backend, store } = await createTestStoreOwner();
+  const fields = { status: 'failed', failureReason: 'upload_failed', videoUrl: null } as const;
+  const reel = buildReel({ id: store.id, storeId: store.id, ...fields });
+  await writeDocument(getAdminFirestore(), 'reels', reel);
+
+  await markReelInterrupted(backend, reel.id);
+
+  expect(await fetchOwnReel(backend, store.id, reel.id)).toMatchObject(fields);
+});
+
+it('continues the followed stores’ reels on the second page of the feed', async () => {
+  const { backend, store, location } = await createTestStoreOwner();
+  await writeReelListings(store, 12);
+  const otherStoreIds = Array.from({ length: 29 }, (_, index) => `otherStore${index}`);
+  const scope = {
+    area: { center: location, radiusKm: 5 },
+    followedStoreIds: [store.id, ...otherStoreIds],
+  };
+  const firstPage = await fetchFeedPage(backend, scope, null);
+
+  const { items } = await fetchFeedPage(backend, scope, firstPage.nextCursor);
+
+  expect(items.map(({ title }) => title)).toEqual(['Clip 10', 'Clip 11']);
+});
