@@ -96,6 +96,33 @@ describe('with more matches than one search reads', () => {
 
     await searchListings(index, buildSearchRequest('mug'), Date.now());
 
-    expect(index.takeUsage().readCount).toBeLessThan(300);
+    expect(index.takeUsage().readCount).toBeLessThan(120);
+  });
+
+  it('reads about one page of a near store with a large catalogue', async () => {
+    const store = buildStoreAt(0.3);
+    const listings = buildListings(1000, () => buildSearchableProduct('Mug', {}, store));
+    const index = createMemoryListingIndex(listings);
+
+    await searchListings(index, buildSearchRequest('mug'), Date.now());
+
+    expect(index.takeUsage().readCount).toBeLessThan(60);
+  });
+
+  it('finds a nearer match although a large catalogue sorts before it', async () => {
+    const store = buildStoreAt(-0.4);
+    const listings = [
+      ...buildListings(1000, () => buildSearchableProduct('Other mug', {}, store)),
+      buildSearchableProduct('Expected mug', {}, buildStoreAt(0.3)),
+    ];
+
+    expect((await findTitles(listings, 'mug'))[0]).toBe('Expected mug');
+  });
+
+  it('reports that there is more when it skips the rest of a catalogue', async () => {
+    const store = buildStoreAt(0.3);
+    const listings = buildListings(200, () => buildSearchableProduct('Mug', {}, store));
+
+    expect((await runSearch(listings, 'mug')).hasMore).toBe(true);
   });
 });

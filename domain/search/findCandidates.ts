@@ -1,6 +1,7 @@
 import { removeDuplicates } from '@/domain/collections/removeDuplicates';
 import type { GeohashRange } from '@/domain/geo/geohashRanges';
 import { findNearest } from '@/domain/geo/nearest';
+import type { RangeReader } from '@/domain/geo/rangeReader';
 
 import type {
   SearchableListing,
@@ -20,7 +21,11 @@ const MAX_COMMON_TOKEN_COUNT = 3;
 const NEAREST_COUNTS: Record<ResultType, number> = { product: 20, store: 10, offer: 10 };
 /** Reading all of a scope's matches is cheaper than rings, up to this multiple of those needed. */
 const FULL_READ_FACTOR = 3;
-const MAX_RING_READ_COUNT = 400;
+/** Multiples of the page size: the most that one ring query returns, and that all rings read. */
+const RING_LIMIT_FACTOR = 1.5;
+const RING_READ_FACTOR = 5;
+/** Replaces `RING_READ_FACTOR` where the rings must read past listings that the user filters out. */
+const MAX_FILTERED_READ_COUNT = 400;
 
 interface SearchContext {
   index: ListingIndex;
@@ -56,6 +61,35 @@ async function readAllMatches(
   };
 }
 
+/**
+ * Returns a reader that does not resume a geohash which has supplied more than `pageSize` matches.
+ * Its other listings are no nearer, so the size of a store's catalogue adds no reads.
+ */
+function createRingReader(
+  { index, request, now }: SearchContext,
+  selector: ListingSelector,
+  pageSize: number,
+): RangeReader<SearchableListing> {
+  const readListings = index.createReader(selector);
+  let matches: SearchableListing[] = [];
+  return async ({ ranges, after, limit }) => {
+    const resumedMatches = matches.filter(({ geohash }) => geohash === after?.geohash);
+    if (resumedMatches.length > pageSize) return { items: [], readCount: 0, lastPosition: null };
+
+    const ringLimit = Math.min(limit, Math.ceil(pageSize * RING_LIMIT_FACTOR));
+    const result = await readListings({ ranges, after, limit: ringLimit });
+    const newMatches = result.items.filter((listing) => matchesRequest(listing, request, now));
+    matches = removeDuplicates([...matches, ...newMatches]);
+    return result;
+  };
+}
+
+function getMaxRingReadCount(request: SearchRequest, pageSize: number): number {
+  const { filters, blockedStoreIds, pageCount } = request;
+  const isFiltered = filters.isInStock || filters.isOpenNow || blockedStoreIds.length > 0;
+  return isFiltered ? MAX_FILTERED_READ_COUNT * pageCount : pageSize * RING_READ_FACTOR;
+}
+
 /** Reads at least the nearest `pageSize` matches, past any listings that the filters reject. */
 async function readNearestMatches(
   context: SearchContext,
@@ -68,11 +102,11 @@ async function readNearestMatches(
   if (count === 0) return { listings: [], hasMore: false };
   if (count < fullReadLimit) return readAllMatches(context, selector, fullReadLimit);
 
-  const { items, nextCursor } = await findNearest(index.createReader(selector), {
+  const { items, nextCursor } = await findNearest(createRingReader(context, selector, pageSize), {
     area: request.area,
     pageSize,
     isMatch: (listing) => matchesRequest(listing, request, now),
-    maxReadCount: MAX_RING_READ_COUNT * request.pageCount,
+    maxReadCount: getMaxRingReadCount(request, pageSize),
   });
   return { listings: [...items, ...(nextCursor?.candidates ?? [])], hasMore: nextCursor !== null };
 }

@@ -34,11 +34,11 @@ describe('groupHits', () => {
     const hits = [
       buildHit(buildSearchableProduct('Partial', { price: 1 }), { isPartialMatch: true }),
       buildHit(buildSearchableProduct('Unpriced', { price: null })),
-      buildHit(buildSearchableProduct('Dear', { price: 900 })),
+      buildHit(buildSearchableProduct('Expensive', { price: 900 })),
       buildHit(buildSearchableProduct('Cheap', { price: 50 })),
     ];
 
-    expect(getProductTitles(hits, 'price')).toEqual(['Cheap', 'Dear', 'Unpriced', 'Partial']);
+    expect(getProductTitles(hits, 'price')).toEqual(['Cheap', 'Expensive', 'Unpriced', 'Partial']);
   });
 
   it('sorts by distance', () => {

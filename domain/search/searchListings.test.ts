@@ -113,7 +113,7 @@ describe('matching', () => {
   it('applies a price ceiling to priced products only', async () => {
     const listings = [
       buildSearchableProduct('Cheap mug', { price: 100 }),
-      buildSearchableProduct('Dear mug', { price: 101 }),
+      buildSearchableProduct('Expensive mug', { price: 101 }),
       buildSearchableProduct('Unpriced mug', { price: null }),
       buildSearchableStore(buildStoreAt(1, { name: 'Mug House' })),
     ];
@@ -142,11 +142,11 @@ describe('ranking', () => {
 
   it('orders equal matches by availability, then distance', async () => {
     const listings = [
-      buildSearchableProduct('Gone mug', { availability: 'out' }, buildStoreAt(0.5)),
+      buildSearchableProduct('Sold-out mug', { availability: 'out' }, buildStoreAt(0.5)),
       buildSearchableProduct('Far mug', {}, buildStoreAt(4)),
       buildSearchableProduct('Near mug', {}, buildStoreAt(1)),
     ];
 
-    expect(await findTitles(listings, 'mug')).toEqual(['Near mug', 'Far mug', 'Gone mug']);
+    expect(await findTitles(listings, 'mug')).toEqual(['Near mug', 'Far mug', 'Sold-out mug']);
   });
 });

@@ -106,7 +106,7 @@ describe('fetchSearchResult', () => {
         buildSearchableProduct('Sold mug', { price: 90 - (index % 7), availability: 'out' }, store),
       ),
       buildSearchableProduct('Cheap mug', { price: 100 }, store),
-      buildSearchableProduct('Dear mug', { price: 900 }, store),
+      buildSearchableProduct('Expensive mug', { price: 900 }, store),
       buildSearchableProduct('Unpriced mug', { price: null }, store),
       buildSearchableOffer('Mug week', {}, store),
       buildSearchableStore(store),
@@ -120,8 +120,8 @@ describe('fetchSearchResult', () => {
   }
 
   it.each<[Partial<SearchFilters>, string[]]>([
-    [{}, ['Cheap mug', 'Dear mug']],
-    [{ category: 'food' }, ['Cheap mug', 'Dear mug']],
+    [{}, ['Cheap mug', 'Expensive mug']],
+    [{ category: 'food' }, ['Cheap mug', 'Expensive mug']],
     [{ priceMax: 100 }, ['Cheap mug']],
     [{ priceMax: 100, category: 'food' }, ['Cheap mug']],
   ])(
