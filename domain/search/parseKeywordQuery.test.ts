@@ -55,6 +55,10 @@ describe('parseKeywordQuery', () => {
     },
   );
 
+  it('finds no keyword in a text that only sets a filter', () => {
+    expect(parseKeywordQuery('Open now').keywords).toEqual([]);
+  });
+
   it('drops conversational phrases', () => {
     const { keywords } = parseKeywordQuery('I’m looking for a cheap plumber near me, please');
 

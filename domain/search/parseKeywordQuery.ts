@@ -1,6 +1,7 @@
 import { amountSchema } from '@/domain/money/amount';
 import { parseAmount } from '@/domain/money/parseAmount';
 
+import { removeFilterPhrases } from './filterPhrases';
 import { splitWords } from './tokenizeText';
 
 const CURRENCY = String.raw`(?:\p{Sc}|rs\.?|inr|usd|eur|gbp|rupees?|dollars?|euros?|pounds?|bucks|quid)`;
@@ -19,9 +20,9 @@ const UNIT_PATTERN =
 
 const MULTIPLIERS: Record<string, number> = { k: 1e3, t: 1e3, l: 1e5 };
 
-/** Conversational phrases, and those of distance and availability, which say nothing about the item. */
+/** Conversational phrases, and those of distance, which say nothing about the item. */
 const FILLER_PATTERN =
-  /\b(?:where (?:can i|do i|to)|i(?:['’]m| am)?(?= (?:need|want|looking))|looking for|need|want|show me|find me|find|get me|buy|near(?:by| me| here)|around (?:me|here)|within [\d.]+ ?(?:kms?|m|miles?)|(?:open|right) now|in stock|cheap(?:er|est)?|affordable|please|some|any|my)\b/g;
+  /\b(?:where (?:can i|do i|to)|i(?:['’]m| am)?(?= (?:need|want|looking))|looking for|need|want|show me|find me|find|get me|buy|near(?:by| me| here)|around (?:me|here)|within [\d.]+ ?(?:kms?|m|miles?)|right now|cheap(?:er|est)?|affordable|please|some|any|my)\b/g;
 
 interface KeywordQuery {
   keywords: string[];
@@ -54,7 +55,7 @@ function splitKeywords(text: string): string[] {
 
 /** Reads a search text without a language model. `locale` decides how its amount is read. */
 export function parseKeywordQuery(text: string, locale = 'en'): KeywordQuery {
-  const cleanText = text.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ');
+  const cleanText = removeFilterPhrases(text.normalize('NFKC').toLowerCase()).replace(/\s+/g, ' ');
   const ceiling = [...cleanText.matchAll(CEILING_PATTERN)]
     .map((match) => ({ phrase: match[0], amount: readCeiling(match, cleanText, locale) }))
     .findLast(({ amount }) => amount !== null);

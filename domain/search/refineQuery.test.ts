@@ -14,6 +14,12 @@ describe('refineQuery', () => {
     expect(refineQuery(TYPED_QUERY, { ...TYPED_QUERY, keywords: ['?'] }).keywords).toEqual(['tap']);
   });
 
+  it("drops a filter phrase from the model's keywords", () => {
+    const interpretation = { ...TYPED_QUERY, keywords: ['plumber', 'open now'] };
+
+    expect(refineQuery(TYPED_QUERY, interpretation).keywords).toEqual(['plumber']);
+  });
+
   it('keeps the price ceiling that the text states', () => {
     expect(refineQuery(TYPED_QUERY, { ...TYPED_QUERY, priceMax: 50 }).priceMax).toBe(500);
   });

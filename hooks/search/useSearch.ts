@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { parseFilterPhrases } from '@/domain/search/filterPhrases';
 import { parseKeywordQuery } from '@/domain/search/parseKeywordQuery';
 import {
   getRefinementStatus,
@@ -8,7 +9,7 @@ import {
 } from '@/domain/search/refinementStatus';
 import { refineQuery } from '@/domain/search/refineQuery';
 import type { SortOrder } from '@/domain/search/resultGroups';
-import { NO_FILTERS, type SearchFilters } from '@/domain/search/searchFilters';
+import type { SearchFilters } from '@/domain/search/searchFilters';
 import type { SearchQuery } from '@/domain/search/searchQuery';
 import { getDeviceLocale } from '@/locales/format';
 
@@ -34,16 +35,18 @@ export interface Search extends SearchResults {
   loadMore: () => void;
 }
 
-const INITIAL_OPTIONS: ResultOptions = {
-  filters: NO_FILTERS,
-  sortOrder: 'relevance',
-  pageCount: 1,
-  keepsSpelling: false,
-};
+function buildInitialOptions(text: string): ResultOptions {
+  return {
+    filters: { category: null, ...parseFilterPhrases(text) },
+    sortOrder: 'relevance',
+    pageCount: 1,
+    keepsSpelling: false,
+  };
+}
 
 /** The state of one search. Its component is keyed by the search, so no state outlives `text`. */
 export function useSearch(text: string): Search {
-  const [options, setOptions] = useState(INITIAL_OPTIONS);
+  const [options, setOptions] = useState(() => buildInitialOptions(text));
   const [overrides, setOverrides] = useState<Partial<SearchQuery>>({});
   const [lockedSource, setLockedSource] = useState<ResultSource | null>(null);
   const interpretation = useInterpretation(text);

@@ -20,7 +20,7 @@ export const search = {
   status: {
     pending: 'Keyword matches first · AI is refining…',
     failed: 'AI unavailable · showing keyword matches',
-    offered: 'AI has refined these results',
+    offered: 'AI has refined your search',
     applied: 'Refined by AI',
     unused: 'Showing keyword matches',
   },

@@ -110,11 +110,21 @@ describe('search', () => {
     expect(await screen.findByText(/No matches/)).toBeOnTheScreen();
   });
 
+  it('turns on the filter that the text names', async () => {
+    await openSearchNearStore();
+    deferInterpretation();
+
+    await submitSearch('shoes in stock');
+
+    expect(await screen.findByRole('button', { name: 'Remove In stock' })).toBeOnTheScreen();
+  });
+
   it('keeps a newer search when the answer to an older one arrives', async () => {
     await openSearchNearStore();
     const deliverOlderQuery = deferInterpretation();
     await submitSearch('something to stretch on');
     await screen.findByText(/No matches/);
+    deferInterpretation()({ ...YOGA_QUERY, keywords: ['running', 'shoes'] });
     await submitSearch(FIXED_MODEL_TEXT);
     await screen.findByText('Refined by AI');
 

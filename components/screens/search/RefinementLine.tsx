@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text, type Tone } from '@/components/ui/Text';
 import type { RefinementStatus } from '@/domain/search/refinementStatus';
+import type { Search } from '@/hooks/search/useSearch';
 
 const ICON_TONES: Record<RefinementStatus, Tone> = {
   pending: 'muted',
@@ -16,13 +17,23 @@ const ICON_TONES: Record<RefinementStatus, Tone> = {
   unused: 'muted',
 };
 
-/** Always present and one line high, so that a change of status cannot move the results. */
-export function RefinementLine({ status }: { status: RefinementStatus }): ReactElement {
+/** The model's progress and failure explain an empty list too; the other statuses describe results. */
+function isStatusRelevant({ refinementStatus, query, groups = [] }: Search): boolean {
+  if (refinementStatus === 'pending') return true;
+  return refinementStatus === 'failed' ? query.keywords.length > 0 : groups.length > 0;
+}
+
+/** Keeps its height when it has no text, so that a change of status cannot move the results. */
+export function RefinementLine({ search }: { search: Search }): ReactElement {
   const { t } = useTranslation();
+  const status = search.refinementStatus;
   const hasFailed = status === 'failed';
+  const isRelevant = isStatusRelevant(search);
   return (
     <View aria-live="polite" className="flex-row items-center gap-1.5 px-4 py-1">
-      <Icon icon={hasFailed ? Info : Sparkles} size={15} tone={ICON_TONES[status]} />
+      {isRelevant && (
+        <Icon icon={hasFailed ? Info : Sparkles} size={15} tone={ICON_TONES[status]} />
+      )}
       <Text
         variant="caption"
         tone={hasFailed ? 'warning' : 'muted'}
@@ -30,7 +41,7 @@ export function RefinementLine({ status }: { status: RefinementStatus }): ReactE
         adjustsFontSizeToFit
         className="flex-1"
       >
-        {t(`search.status.${status}`)}
+        {isRelevant ? t(`search.status.${status}`) : '\u00a0'}
       </Text>
     </View>
   );

@@ -60,7 +60,7 @@ export function SearchSession({
   return (
     <>
       <QueryChips search={search} onOpenFilters={openFilters} onClear={onClear} />
-      <RefinementLine status={search.refinementStatus} />
+      <RefinementLine search={search} />
       <View className="flex-1" onTouchStart={groups && lockResults}>
         {renderResults()}
       </View>

@@ -46,12 +46,19 @@ const scenarios: Scenarios = {
     await waitForText('Showing results for');
     await captureScreen('typo');
 
+    await submitSearch(preview, 'cake open now');
+    await page.getByRole('button', { name: 'Remove Open now' }).waitFor();
+    await page.getByText('AI is refining').waitFor({ state: 'hidden' });
+    await captureScreen('open-now');
+
     await submitSearch(preview, 'telescope');
-    await waitForText('No matches');
+    await waitForText('Try other words');
+    await page.getByText('AI is refining').waitFor({ state: 'hidden' });
     await captureScreen('empty');
 
     await submitSearch(preview, 'under 500');
     await waitForText('looking for?');
+    await page.getByText('AI is refining').waitFor({ state: 'hidden' });
     await captureScreen('no-keywords');
 
     await clickButton(preview, 'Clear');
