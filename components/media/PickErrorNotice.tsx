@@ -1,4 +1,5 @@
 import CameraOff from 'lucide-react-native/icons/camera-off';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
@@ -14,7 +15,7 @@ export function PickErrorNotice({ error }: { error: unknown }): ReactElement {
   const action = { label: t('common.openSettings'), onPress: () => Linking.openSettings() };
   return (
     <Notice
-      icon={CameraOff}
+      icon={isRefused ? CameraOff : CircleAlert}
       message={getErrorMessage(error)}
       action={isRefused ? action : undefined}
     />

@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { formatListingTitle, formatPrice } from '@/components/listings/listingText';
 import { Icon } from '@/components/ui/Icon';
@@ -85,9 +85,14 @@ export function ReelCaption({ reel }: { reel: ReelListing }): ReactElement {
       {linkedListing && <LinkedListingButton listing={linkedListing} />}
       <StoreLink reel={reel} />
       {reel.title !== '' && (
-        <Pressable onPress={() => setIsExpanded(!isExpanded)} className="max-w-full">
+        <Touchable
+          label={reel.title}
+          aria-expanded={isExpanded}
+          onPress={() => setIsExpanded(!isExpanded)}
+          className="min-h-touch max-w-full"
+        >
           <Text numberOfLines={isExpanded ? undefined : COLLAPSED_LINE_COUNT}>{reel.title}</Text>
-        </Pressable>
+        </Touchable>
       )}
     </View>
   );

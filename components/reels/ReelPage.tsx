@@ -7,6 +7,7 @@ import { useBottomInset } from '@/components/ui/useBottomInset';
 import { VIDEO_SCRIM_COLORS } from '@/constants/videoColors';
 import type { ReelListing } from '@/domain/listings/listing';
 import type { PlaybackIntent, PlaybackState } from '@/domain/reels/playback';
+import { useIsOnline } from '@/hooks/core/useIsOnline';
 import { useLike } from '@/hooks/reactions/useReaction';
 import { useDoubleTap } from '@/hooks/reels/useDoubleTap';
 import type { VideoStatus } from '@/services/video/types';
@@ -33,6 +34,7 @@ export function ReelPage({
   onIntentChange,
 }: ReelPageProps): ReactElement {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const bottomInset = useBottomInset();
   const like = useLike(reel, reel.likeCount);
   const [status, setStatus] = useState<VideoStatus>('loading');
@@ -78,7 +80,9 @@ export function ReelPage({
         >
           {isPlaying && status === 'loading' && <VideoSpinner />}
           {isPausedByUser && <PlayPrompt />}
-          {isAwaitingTap && <PlayPrompt message={t('reels.player.tapToPlay')} />}
+          {isAwaitingTap && (
+            <PlayPrompt message={t(isOnline ? 'reels.player.tapToPlay' : 'reels.player.offline')} />
+          )}
           {doubleTapCount > 0 && <LikeFeedback key={doubleTapCount} />}
         </Pressable>
       )}

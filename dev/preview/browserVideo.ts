@@ -1,8 +1,10 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-import { VIDEO_CONTENT_TYPES } from '@/domain/media/mediaFile';
+import { PHOTO_CONTENT_TYPE, VIDEO_CONTENT_TYPES } from '@/domain/media/mediaFile';
 import { RefusalError } from '@/domain/refusal';
 import type { VideoPicker, WifiWatcher } from '@/services/video/types';
+
+import { assertSourceAllowed } from './simulatedMedia';
 
 const pickedUris = new Set<string>();
 
@@ -16,7 +18,8 @@ function loadVideo(src: string): Promise<HTMLVideoElement> {
 
 /** Picks with the browser's dialog, for the camera too. */
 export const browserVideoPicker: VideoPicker = {
-  async pickVideo() {
+  async pickVideo(source) {
+    assertSourceAllowed(source);
     const { assets } = await getDocumentAsync({ type: [...VIDEO_CONTENT_TYPES], base64: false });
     const file = assets?.[0]?.file;
     if (!file) return null;
@@ -32,7 +35,7 @@ export const browserVideoPicker: VideoPicker = {
     const size = { width: video.videoWidth, height: video.videoHeight };
     const canvas = Object.assign(document.createElement('canvas'), size);
     canvas.getContext('2d')?.drawImage(video, 0, 0);
-    const uri = canvas.toDataURL('image/jpeg');
+    const uri = canvas.toDataURL(PHOTO_CONTENT_TYPE);
     return { kind: 'photo', uri, smallUri: uri };
   },
 

@@ -13,7 +13,7 @@ export const media = {
 };
 
 export const mediaRefusals = {
-  camera_refused: 'Camera access is off. You can choose from your library, or go without a photo.',
+  camera_refused: 'Camera access is off. Turn it on in Settings, or choose from your library.',
   photo_unreadable: 'That photo couldn’t be opened. Try another one.',
   upload_failed: 'The upload didn’t finish. Check your connection and try again.',
   upload_cancelled: 'The upload was cancelled.',

@@ -9,6 +9,7 @@ export const reels = {
     refresh: 'Refresh reels',
     saved: 'Saved',
     tapToPlay: 'Not on Wi-Fi. Tap to play.',
+    offline: 'Videos need a connection.',
     loadFailed: 'This video didn’t load',
     openStore: 'Open {{storeName}}',
     unavailableMessage: 'The store has removed this reel, or hidden it for now.',

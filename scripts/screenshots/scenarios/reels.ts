@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Page } from 'playwright-core';
+import sharp from 'sharp';
 
 import { CITY_CENTER } from '@/dev/seed/city';
 import { SAMPLE_REEL_PATH } from '@/dev/seed/sampleReels';
@@ -10,13 +11,17 @@ import { buildReel } from '@/tests/support/builders/reel';
 import { buildStore } from '@/tests/support/builders/store';
 import { buildVideo } from '@/tests/support/videoFiles';
 
-import type { Scenarios } from '../scenario';
+import type { Preview, Scenarios } from '../scenario';
 
 const OWN_REELS: Partial<Reel>[] = [
   { caption: 'Out of the oven at eight', likeCount: 24 },
   { caption: 'A tour of the new kitchen', status: 'failed', failureReason: 'reel_too_long' },
   { caption: 'The best in the world', moderationStatus: 'hidden', moderationReason: 'misleading' },
 ];
+
+/** A logo on a transparent background. */
+const LOGO_SVG =
+  '<svg width="600" height="600"><circle cx="300" cy="300" r="190" fill="none" stroke="#B4451D" stroke-width="70"/></svg>';
 
 function pressButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name, exact: true }).first().click();
@@ -32,13 +37,36 @@ async function swipeTo(page: Page, index: number): Promise<void> {
     }, index);
 }
 
-async function chooseVideo(page: Page, durationSeconds: number): Promise<void> {
-  const buffer = Buffer.from(await buildVideo(durationSeconds));
+async function chooseFile(
+  page: Page,
+  buttonName: string,
+  file: { name: string; mimeType: string; buffer: Buffer },
+): Promise<void> {
   const [chooser] = await Promise.all([
     page.waitForEvent('filechooser'),
-    pressButton(page, 'Choose video'),
+    pressButton(page, buttonName),
   ]);
-  await chooser.setFiles({ name: 'clip.mp4', mimeType: 'video/mp4', buffer });
+  await chooser.setFiles(file);
+}
+
+async function chooseVideo(page: Page, durationSeconds: number): Promise<void> {
+  const buffer = Buffer.from(await buildVideo(durationSeconds));
+  await chooseFile(page, 'Choose video', { name: 'clip.mp4', mimeType: 'video/mp4', buffer });
+}
+
+/** Sets the items that `dev/preview/simulatedMedia.ts` reads. */
+function setSimulation(page: Page, items: Record<string, string>): Promise<void> {
+  return page.evaluate((values) => void Object.assign(localStorage, values), items);
+}
+
+/** Opens `path` as the owner of a new, hidden store, and returns the store's ID. */
+async function openAsNewOwner(preview: Preview, path: string): Promise<string> {
+  const storeId = randomUUID();
+  const owner = await preview.createUser({ storeId });
+  const store = buildStore({ id: storeId, ownerId: owner.id, status: 'hidden' });
+  await writeDocuments(preview.firestore, 'stores', [store]);
+  await preview.openApp(path, owner);
+  return storeId;
 }
 
 const scenarios: Scenarios = {
@@ -104,12 +132,9 @@ const scenarios: Scenarios = {
     await captureScreen('error');
   },
 
-  async owner({ page, firestore, createUser, openApp, waitForText, captureScreen, ...preview }) {
-    const storeId = randomUUID();
-    const owner = await createUser({ storeId });
-    const store = buildStore({ id: storeId, ownerId: owner.id, status: 'hidden' });
-    await writeDocuments(firestore, 'stores', [store]);
-    await openApp('/owner/reels', owner);
+  async owner(preview) {
+    const { page, firestore, waitForText, captureScreen } = preview;
+    const storeId = await openAsNewOwner(preview, '/owner/reels');
     await waitForText('A short video of a product');
     await captureScreen('owner-empty');
 
@@ -138,6 +163,45 @@ const scenarios: Scenarios = {
     await pressButton(page, 'Retry');
     await waitForText('Your caption is kept');
     await captureScreen('editor-retry');
+  },
+
+  async uploads(preview) {
+    const { page, navigateTo, waitForText, captureScreen } = preview;
+    await openAsNewOwner(preview, '/owner/reels');
+    await setSimulation(page, { camera: 'refused', stalledUpload: 'video' });
+    await pressButton(page, 'New reel');
+    await pressButton(page, 'Record video');
+    await waitForText('Camera access is off');
+    await captureScreen('camera-refused');
+
+    await chooseVideo(page, 12);
+    await waitForText('12 s');
+    await page.getByLabel('Caption').fill('Strawberry shortcake just came out.');
+    await pressButton(page, 'Post reel');
+    await waitForText('60%');
+    await captureScreen('uploading');
+
+    await setSimulation(page, { stalledUpload: 'photo', upload: 'failing' });
+    await page.getByRole('button', { name: 'Retry', exact: true }).waitFor();
+    await captureScreen('upload-failed');
+
+    await page.getByRole('alert', { name: /wasn’t posted/ }).waitFor({ state: 'hidden' });
+    await navigateTo('/owner/products/new');
+    const buffer = await sharp(Buffer.from(LOGO_SVG)).png().toBuffer();
+    await chooseFile(page, 'Choose photo', { name: 'logo.png', mimeType: 'image/png', buffer });
+    await page.getByLabel('Uploading photo').waitFor();
+    await captureScreen('photo-uploading');
+
+    await setSimulation(page, { stalledUpload: '' });
+    await page.getByRole('button', { name: 'Retry upload' }).waitFor();
+    await captureScreen('photo-failed');
+
+    await setSimulation(page, { upload: '' });
+    await pressButton(page, 'Retry upload');
+    await page.getByRole('button', { name: 'Remove photo 1' }).waitFor();
+    await pressButton(page, 'Take photo');
+    await waitForText('Camera access is off');
+    await captureScreen('photo-transparent-camera-refused');
   },
 
   async link({ page, openApp, waitForText, captureScreen }) {
