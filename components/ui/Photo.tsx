@@ -32,6 +32,8 @@ export function Photo({
 }: PhotoProps): ReactElement {
   const { mediaStore } = useServices();
   const [failedUri, setFailedUri] = useState<string | null>(null);
+  // The icon would show through the transparent parts of a loaded photo.
+  const [loadedUri, setLoadedUri] = useState<string | null>(null);
   const uri = url ? mediaStore.resolveUrl(version === 'small' ? getSmallPhotoUrl(url) : url) : null;
 
   return (
@@ -44,12 +46,15 @@ export function Photo({
       )}
       style={{ backgroundColor: CATEGORY_COLORS[category].tint }}
     >
-      <Icon icon={CATEGORY_ICONS[category]} size={iconSize} tone="muted" />
+      {(uri === null || uri !== loadedUri) && (
+        <Icon icon={CATEGORY_ICONS[category]} size={iconSize} tone="muted" />
+      )}
       {uri !== null && uri !== failedUri && (
         <Image
           source={{ uri }}
           recyclingKey={uri}
           contentFit="cover"
+          onLoad={() => setLoadedUri(uri)}
           onError={() => setFailedUri(uri)}
           style={StyleSheet.absoluteFill}
         />
