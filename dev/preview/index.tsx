@@ -5,7 +5,6 @@ import { router } from 'expo-router';
 import { browserLocalPersistence, signInWithCredential } from 'firebase/auth';
 import { TextInput } from 'react-native';
 
-import { photoPicker } from '@/services/photoPicker/photoPicker';
 import { NativeVideoPlayer } from '@/services/video/NativeVideoPlayer';
 
 import { DevApplication } from '../DevApplication';
@@ -17,6 +16,7 @@ import { createTestCredential } from '../testLogins';
 import { browserFiles } from './browserFiles';
 import { browserVideoPicker, watchBrowserWifi } from './browserVideo';
 import type { PreviewOptions } from './previewWindow';
+import { addUploadSimulation, browserPhotoPicker } from './simulatedMedia';
 
 // Inputs in a bottom sheet call this on blur, and react-native-web has only its former name.
 Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
@@ -26,10 +26,12 @@ async function startPreview({ ports, account }: PreviewOptions): Promise<void> {
   const backend = createEmulatorBackend(address, 'preview', browserLocalPersistence);
   if (account) await signInWithCredential(backend.auth, createTestCredential(account));
 
+  const standIns = createStandInServices();
   const services = {
-    ...createStandInServices(),
+    ...standIns,
     files: browserFiles,
-    photoPicker,
+    mediaStore: addUploadSimulation(standIns.mediaStore),
+    photoPicker: browserPhotoPicker,
     VideoPlayer: NativeVideoPlayer,
     videoPicker: browserVideoPicker,
     watchWifi: watchBrowserWifi,
