@@ -52,7 +52,7 @@ export const legal = {
       },
       {
         heading: 'What stores see',
-        body: 'For a requirement: its text, its photos and a rough distance, never your name or position. For a bill: your first name and a random account ID, once you give them your bill code. Moderators see what is reported. Stores see how many followers and likes they have, not who they are. Location data is removed from photos before they are uploaded; videos are uploaded as they are.',
+        body: 'For a requirement: its text, its photos and a rough distance, never your name or position. For a bill: your first name and a random account ID, once you give them your bill code. Moderators see what is reported. Stores see how many followers and likes they have, not who they are. Location tags are removed from photos and videos before they are uploaded. A GPS track that an action camera or a drone records within a video is not.',
       },
       {
         heading: 'What the AI receives',
