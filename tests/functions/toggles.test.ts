@@ -36,6 +36,18 @@ function buildStoreIds(count: number): string[] {
   return Array.from({ length: count }, (_, index) => `other${index}`);
 }
 
+function writeUsers(): Promise<void> {
+  return writeDocuments(
+    firestore,
+    'users',
+    USER_IDS.map((id) => buildUser({ id })),
+  );
+}
+
+function markAccountDeleting(): Promise<unknown> {
+  return firestore.doc('users/shopper').update({ isDeleting: true });
+}
+
 beforeEach(async () => {
   firestore = await resetIsolatedFirestore();
   await writeDocument(firestore, 'users', buildUser());
@@ -45,6 +57,8 @@ beforeEach(async () => {
 
 describe('setReaction', () => {
   it('counts exactly 100 when 100 users like at once', async () => {
+    await writeUsers();
+
     await Promise.all(USER_IDS.map((userId) => sendReaction('like', true, userId)));
 
     expect(await readField('products/product', 'likeCount')).toBe(100);
@@ -85,6 +99,15 @@ describe('setReaction', () => {
     });
   });
 
+  it.each(['like', 'save'] as const)(
+    'refuses a %s once account deletion has started',
+    async (kind) => {
+      await markAccountDeleting();
+
+      await expect(sendReaction(kind, true)).rejects.toMatchObject({ reason: 'profile_missing' });
+    },
+  );
+
   it.each(['like', 'save'] as const)('removes a %s after its target is deleted', async (kind) => {
     await sendReaction(kind, true);
     await firestore.doc('products/product').delete();
@@ -104,7 +127,7 @@ describe('setReaction', () => {
     expect(await readField('products/product', 'likeCount')).toBe(0);
   });
 
-  it('accepts no like of a store', () => {
+  it('rejects the input of a like whose targetType is store', () => {
     const input = { kind: 'like', targetType: 'store', targetId: 'store', isActive: true };
 
     expect(setReactionEndpoint.input.safeParse(input).success).toBe(false);
@@ -113,11 +136,7 @@ describe('setReaction', () => {
 
 describe('setFollow', () => {
   it('counts exactly 100 when 100 users follow at once', async () => {
-    await writeDocuments(
-      firestore,
-      'users',
-      USER_IDS.map((id) => buildUser({ id })),
-    );
+    await writeUsers();
 
     await Promise.all(USER_IDS.map((userId) => sendFollow(true, userId)));
 
@@ -155,6 +174,12 @@ describe('setFollow', () => {
     await writeDocument(firestore, 'stores', buildStore({ moderationStatus: 'hidden' }));
 
     await expect(sendFollow(true)).rejects.toMatchObject({ reason: 'target_unavailable' });
+  });
+
+  it('refuses a follow once account deletion has started', async () => {
+    await markAccountDeleting();
+
+    await expect(sendFollow(true)).rejects.toMatchObject({ reason: 'profile_missing' });
   });
 
   it('removes a follow after its store is deleted', async () => {

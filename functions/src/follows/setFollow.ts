@@ -11,6 +11,7 @@ import type { SignedInContext } from '../platform/callable';
 /**
  * Moves the caller's follow to the state `isFollowing`, so that a retry changes nothing. The
  * transaction locks only the profile: reading the store in it would abort concurrent follows.
+ * Only following requires an active profile, because account deletion unfollows with this function.
  */
 export async function setFollow(
   { firestore, userId, now }: Pick<SignedInContext, 'firestore' | 'userId' | 'now'>,
@@ -26,7 +27,9 @@ export async function setFollow(
   const userReference = firestore.collection('users').doc(userId);
   const countChange = await firestore.runTransaction(async (transaction) => {
     const user = parseDocument(await transaction.get(userReference), userSchema);
-    if (!user) throw new RefusalError('profile_missing', 'setFollow requires a profile');
+    if (!user || (isFollowing && user.isDeleting)) {
+      throw new RefusalError('profile_missing', `userId ${userId} has no active profile`);
+    }
     if (user.followedStoreIds.includes(storeId) === isFollowing) return 0;
     if (isFollowing && user.blockedStoreIds.includes(storeId)) {
       throw new RefusalError('store_blocked', `blockedStoreIds contains storeId ${storeId}`);

@@ -6,10 +6,12 @@ import { RefusalError } from '@/domain/refusal';
 
 import { getSourceReference, isTargetVisible } from '../listings/currentListings';
 import type { SignedInContext } from '../platform/callable';
+import { readActiveUser } from '../users/readActiveUser';
 
 /**
  * Moves the caller's reaction to the state `isActive`, so that a retry changes nothing. The
- * transaction locks only the reaction: reading the target in it would abort concurrent likes.
+ * transaction locks only the caller's documents: reading the target would abort concurrent likes.
+ * Only adding requires an active profile, because account deletion removes likes with this function.
  */
 export async function setReaction(
   { firestore, userId, now }: Pick<SignedInContext, 'firestore' | 'userId' | 'now'>,
@@ -24,6 +26,7 @@ export async function setReaction(
   const reference = firestore.collection('reactions').doc(reaction.id);
   const source = await getSourceReference(firestore, target).get();
   const countChange = await firestore.runTransaction(async (transaction) => {
+    if (isActive) await readActiveUser({ firestore, userId }, transaction);
     const stored = await transaction.get(reference);
     if (stored.exists === isActive) return 0;
 
