@@ -15,12 +15,13 @@ export function fetchFollowedUpdates(
   now: number,
 ): Promise<Listing[]> {
   return findFollowedUpdates<PageCursor>(
-    (storeIds, cursor, pageSize) =>
+    ({ storeIds, cursor, pageSize, publishedAfter }) =>
       fetchPage(
         backend,
         query(
           collection(backend.firestore, 'listings'),
           where('storeId', 'in', storeIds),
+          where('publishedAt', '>', new Date(publishedAfter)),
           where('publishedAt', '<=', new Date(now + OFFER_LOOKAHEAD_MS)),
         ),
         { schema: listingSchema, orderField: 'publishedAt', pageSize, cursor },

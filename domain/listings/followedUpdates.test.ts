@@ -28,11 +28,10 @@ function sortNewestFirst(listings: Listing[]): Listing[] {
 }
 
 function createReader(listings: Listing[]): UpdateReader<number> {
-  return async (storeIds, cursor, pageSize) => {
+  return async ({ storeIds, cursor, pageSize, publishedAfter }) => {
     const items = sortNewestFirst(listings)
-      .filter(
-        ({ storeId, createdAt }) => storeIds.includes(storeId) && createdAt < (cursor ?? Infinity),
-      )
+      .filter(({ storeId }) => storeIds.includes(storeId))
+      .filter(({ createdAt }) => createdAt > publishedAfter && createdAt < (cursor ?? Infinity))
       .slice(0, pageSize);
     return { items, nextCursor: items[pageSize - 1]?.createdAt ?? null };
   };
@@ -64,15 +63,25 @@ describe('findFollowedUpdates', () => {
 
   it("skips the rest of one store's large import without reading it", async () => {
     const listings = [
-      ...buildRange(500, (age) => buildUpdate('busy', age)),
-      buildUpdate('quiet', 900),
+      ...buildRange(500, (age) => buildUpdate('large', age)),
+      buildUpdate('small', 900),
     ];
     const readUpdates = jest.fn(createReader(listings));
 
-    const updates = await findFollowedUpdates(readUpdates, [['busy', 'quiet']], NOW);
+    const updates = await findFollowedUpdates(readUpdates, [['large', 'small']], NOW);
 
-    expect(updates.map(({ storeId }) => storeId)).toEqual([...Array(5).fill('busy'), 'quiet']);
+    expect(updates.map(({ storeId }) => storeId)).toEqual([...Array(5).fill('large'), 'small']);
     expect(readUpdates).toHaveBeenCalledTimes(2);
+  });
+
+  it('continues only the chunk that holds the newest listings', async () => {
+    const storeIds = buildRange(300, (index) => `store${index}`);
+    const readUpdates = jest.fn(createReader(storeIds.map(buildUpdate)));
+    const chunks = splitIntoChunks(storeIds, 30);
+
+    await findFollowedUpdates(readUpdates, chunks, NOW);
+
+    expect(readUpdates).toHaveBeenCalledTimes(chunks.length + 1);
   });
 
   it('reads past expired offers', async () => {
