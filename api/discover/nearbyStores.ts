@@ -1,31 +1,34 @@
 import { collection, where } from 'firebase/firestore';
 
-import { createRangeReader } from '@/api/geo/ranges';
-import { type Circle, containsCircle, getDistanceKm, isInCircle } from '@/domain/geo/coordinates';
+import { createRangeCounter, createRangeReader } from '@/api/geo/ranges';
+import type { Circle } from '@/domain/geo/coordinates';
+import { findMapContent, type MapContent, type MapSource } from '@/domain/geo/mapContent';
 import { findNearest, type NearestCursor, type NearestPage } from '@/domain/geo/nearest';
-import type { RangeReader } from '@/domain/geo/rangeReader';
+import type { Viewport } from '@/domain/geo/viewport';
+import type { Category } from '@/domain/stores/category';
 import { type Store, storeSchema } from '@/domain/stores/store';
 import { matchesFilters, type StoreFilters } from '@/domain/stores/storeFilters';
 import type { Backend } from '@/services/backend/types';
 
-const MAP_PAGE_SIZE = 150;
-const MAP_MAX_READ_COUNT = 500;
-
 export const nearbyStoreKeys = {
   all: ['nearbyStores'] as const,
   list: (area: Circle, filters: StoreFilters) => ['nearbyStores', 'list', area, filters] as const,
-  map: (area: Circle, visibleArea: Circle, filters: StoreFilters) =>
-    ['nearbyStores', 'map', area, visibleArea, filters] as const,
+  map: (area: Circle, viewport: Viewport | null, category: Category | null) =>
+    ['nearbyStores', 'map', area, viewport, category] as const,
   lastList: ['lastNearbyStores'] as const,
 };
 
-function createStoreReader(backend: Backend, { category }: StoreFilters): RangeReader<Store> {
+function createStoreSource(backend: Backend, category: Category | null): MapSource<Store> {
+  const stores = collection(backend.firestore, 'stores');
   const filters = [
     where('status', '==', 'active'),
     where('moderationStatus', '==', 'visible'),
     ...(category ? [where('category', '==', category)] : []),
   ];
-  return createRangeReader(backend, collection(backend.firestore, 'stores'), filters, storeSchema);
+  return {
+    readRanges: createRangeReader(backend, stores, filters, storeSchema),
+    countRanges: createRangeCounter(backend, stores, filters),
+  };
 }
 
 export function fetchNearbyStores(
@@ -35,46 +38,24 @@ export function fetchNearbyStores(
   cursor: NearestCursor<Store> | null = null,
 ): Promise<NearestPage<Store>> {
   const now = new Date();
-  return findNearest(createStoreReader(backend, filters), {
+  return findNearest(createStoreSource(backend, filters.category).readRanges, {
     area,
     cursor,
     isMatch: (store) => matchesFilters(store, filters, now),
   });
 }
 
-export interface MapStores {
-  stores: Store[];
-  /** The part of the visible area in which no store is missing. */
-  loadedArea: Circle;
-  isComplete: boolean;
+export interface MapStores extends MapContent<Store> {
+  /** The category that `cells` count. */
+  category: Category | null;
 }
 
-/** Returns the stores of `area` that are nearest to the centre of `visibleArea`. */
 export async function fetchMapStores(
   backend: Backend,
   area: Circle,
-  visibleArea: Circle,
-  filters: StoreFilters,
+  viewport: Viewport,
+  category: Category | null,
 ): Promise<MapStores> {
-  if (getDistanceKm(area.center, visibleArea.center) > area.radiusKm + visibleArea.radiusKm) {
-    return { stores: [], loadedArea: visibleArea, isComplete: true };
-  }
-
-  const now = new Date();
-  const queryArea = containsCircle(visibleArea, area) ? area : visibleArea;
-  const { items, nextCursor, searchedRadiusKm } = await findNearest(
-    createStoreReader(backend, filters),
-    {
-      area: queryArea,
-      pageSize: MAP_PAGE_SIZE,
-      maxReadCount: MAP_MAX_READ_COUNT,
-      isMatch: (store) => isInCircle(store, area) && matchesFilters(store, filters, now),
-    },
-  );
-  const isComplete = nextCursor === null;
-  return {
-    stores: items,
-    loadedArea: isComplete ? visibleArea : { ...queryArea, radiusKm: searchedRadiusKm },
-    isComplete,
-  };
+  const content = await findMapContent(createStoreSource(backend, category), area, viewport);
+  return { ...content, category };
 }

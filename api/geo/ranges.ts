@@ -14,10 +14,10 @@ import {
 } from 'firebase/firestore';
 import type * as z from 'zod';
 
-import { fetchSnapshots } from '@/api/core/reads';
+import { fetchCount, fetchSnapshots } from '@/api/core/reads';
 import { parseDocuments } from '@/domain/documents/conversion';
 import type { GeohashRange } from '@/domain/geo/geohashRanges';
-import type { RangePosition, RangeReader } from '@/domain/geo/rangeReader';
+import type { RangeCounter, RangePosition, RangeReader } from '@/domain/geo/rangeReader';
 import type { Backend } from '@/services/backend/types';
 
 /** Each range counts as one of the query's disjunctions. */
@@ -75,4 +75,17 @@ export function createRangeReader<T>(
         : null,
     };
   };
+}
+
+/** Returns a counter of the documents in `source`, an unfiltered collection, that match `filters`. */
+export function createRangeCounter(
+  backend: Backend,
+  source: Query,
+  filters: QueryFilterConstraint[],
+): RangeCounter {
+  return (ranges, maxCount) =>
+    fetchCount(
+      backend,
+      query(source, and(...filters, buildRangeFilter(ranges)), orderBy('geohash'), limit(maxCount)),
+    );
 }

@@ -35,11 +35,11 @@ export function StoreMarker({ category, isSelected }: StoreMarkerProps): ReactEl
 }
 
 interface ClusterMarkerProps {
-  count: number;
+  countText: string;
   isSelected: boolean;
 }
 
-export function ClusterMarker({ count, isSelected }: ClusterMarkerProps): ReactElement {
+export function ClusterMarker({ countText, isSelected }: ClusterMarkerProps): ReactElement {
   return (
     <View className="h-touch w-touch items-center justify-center">
       <View
@@ -49,7 +49,7 @@ export function ClusterMarker({ count, isSelected }: ClusterMarkerProps): ReactE
         )}
       >
         <Text variant="captionStrong" tone="background" numberOfLines={1} adjustsFontSizeToFit>
-          {count}
+          {countText}
         </Text>
       </View>
     </View>

@@ -44,7 +44,13 @@ describe('getZoomTarget', () => {
     expect(clusters).toHaveLength(2);
   });
 
-  it('returns null for items that share one spot', () => {
+  it('returns a view that contains the spread of a single item', () => {
+    const target = getZoomTarget({ position: CENTER, items: [{ ...CENTER, spreadKm: 1 }] });
+
+    expect(target?.radiusKm).toBeGreaterThan(1);
+  });
+
+  it('returns null for items that share one position', () => {
     expect(getZoomTarget({ position: CENTER, items: [CENTER, CENTER] })).toBeNull();
   });
 });

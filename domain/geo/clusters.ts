@@ -71,9 +71,14 @@ export function clusterItems<T extends Coordinates>(
   });
 }
 
-/** Returns the view that separates the cluster's items, or `null` when they share one spot. */
-export function getZoomTarget({ position, items }: Cluster<Coordinates>): Circle | null {
-  const spreadKm = Math.max(...items.map((item) => getDistanceKm(position, item)));
+/** Returns the view that separates the cluster's items, or `null` when they share one position. */
+export function getZoomTarget({
+  position,
+  items,
+}: Cluster<Coordinates & { spreadKm?: number }>): Circle | null {
+  const spreadKm = Math.max(
+    ...items.map((item) => getDistanceKm(position, item) + (item.spreadKm ?? 0)),
+  );
   if (spreadKm < MIN_SPREAD_KM) return null;
   return { center: position, radiusKm: spreadKm * ZOOM_TARGET_MARGIN };
 }

@@ -27,3 +27,6 @@ export interface RangeResult<T> {
 
 /** Reads the documents in any of the request's ranges, in one round trip. */
 export type RangeReader<T> = (request: RangeRequest) => Promise<RangeResult<T>>;
+
+/** Counts the documents in any of `ranges`, up to `limit`, in one round trip. */
+export type RangeCounter = (ranges: GeohashRange[], limit: number) => Promise<number>;

@@ -38,10 +38,17 @@ interface MapStatusProps {
   query: MapStoresState['query'];
   center: Coordinates;
   hasMarkers: boolean;
+  /** "Open now" is selected, and cannot filter the counts that the map shows. */
+  countsClosedStores: boolean;
 }
 
-/** Says why the map shows fewer stores than the user may expect. */
-export function MapStatus({ query, center, hasMarkers }: MapStatusProps): ReactElement | null {
+/** Says why the map differs from what the user may expect. */
+export function MapStatus({
+  query,
+  center,
+  hasMarkers,
+  countsClosedStores,
+}: MapStatusProps): ReactElement | null {
   const { t } = useTranslation();
   const area = useSearchArea();
 
@@ -53,9 +60,10 @@ export function MapStatus({ query, center, hasMarkers }: MapStatusProps): ReactE
   }
 
   const noticeProps = { tone: 'muted', icon: MapPinned, className: NOTICE_CLASSES } as const;
-  if (query.isFetching) return <Notice {...noticeProps} message={t('discover.mapLoading')} />;
-  if (query.data?.isComplete === false) {
-    return <Notice {...noticeProps} icon={ZoomIn} message={t('discover.mapPartial')} />;
+  if (query.isPending || query.isFetching)
+    return <Notice {...noticeProps} message={t('discover.mapLoading')} />;
+  if (countsClosedStores) {
+    return <Notice {...noticeProps} icon={ZoomIn} message={t('discover.mapCountsClosed')} />;
   }
   return hasMarkers ? null : <Notice {...noticeProps} message={t('discover.mapEmpty')} />;
 }

@@ -18,7 +18,7 @@ function MapStoreCard({ store }: { store: Store }): ReactElement {
   return <BadgedStoreCard store={store} detail={detail} />;
 }
 
-/** The selected store's card, or a row of cards for stores that share one spot. */
+/** The selected store's card, or a row of cards for stores that share one position. */
 export function SelectedStores({ stores }: { stores: Store[] }): ReactElement {
   const fullWidth = useWindowDimensions().width - PAGE_MARGIN * 2;
   const width = stores.length > 1 ? fullWidth - NEXT_CARD_VISIBLE_WIDTH : fullWidth;

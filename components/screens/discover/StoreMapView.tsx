@@ -6,17 +6,21 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { useScopeScheme } from '@/components/ui/ThemeScope';
 import { useBottomInset } from '@/components/ui/useBottomInset';
-import { type Cluster, clusterItems, getZoomTarget, MAX_MARKER_COUNT } from '@/domain/geo/clusters';
+import { clusterItems, getZoomTarget, MAX_MARKER_COUNT } from '@/domain/geo/clusters';
 import type { Circle } from '@/domain/geo/coordinates';
 import type { Viewport } from '@/domain/geo/viewport';
-import type { Store } from '@/domain/stores/store';
 import type { StoreFilters } from '@/domain/stores/storeFilters';
 import { useMapStores } from '@/hooks/discover/useMapStores';
 import type { NearbyStores } from '@/hooks/discover/useNearbyStores';
 import { useSearchArea } from '@/hooks/location/useSearchArea';
 import { useServices } from '@/hooks/useServices';
 
-import { buildClusterMarker, buildUserMarker } from './buildMarkers';
+import {
+  buildClusterMarker,
+  buildUserMarker,
+  listClusterStores,
+  type StoreCluster,
+} from './buildMarkers';
 import { MapStatus } from './MapStatus';
 import { SelectedStores } from './SelectedStores';
 import { type DiscoverView, ViewToggle } from './ViewToggle';
@@ -53,17 +57,17 @@ export function StoreMapView({ nearby, filters, onChangeView }: StoreMapViewProp
     nearby.stores?.slice(0, 1).map(({ id }) => id) ?? [],
   );
 
-  const { query, stores } = useMapStores(viewport, filters, nearby.stores);
+  const { query, stores, cells } = useMapStores(viewport, filters, nearby.stores);
   const selectedStores = stores.filter(({ id }) => selectedIds.includes(id));
   const clusters = useMemo(
-    () => clusterItems(stores, viewport, MAX_CLUSTER_COUNT),
-    [stores, viewport],
+    () => clusterItems([...stores, ...cells], viewport, MAX_CLUSTER_COUNT),
+    [stores, cells, viewport],
   );
 
-  function openCluster(cluster: Cluster<Store>): void {
+  function openCluster(cluster: StoreCluster): void {
     const zoomTarget = getZoomTarget(cluster);
     if (zoomTarget) setCamera(zoomTarget);
-    else setSelectedIds(cluster.items.map(({ id }) => id));
+    else setSelectedIds(listClusterStores(cluster).map(({ id }) => id));
   }
 
   return (
@@ -84,7 +88,12 @@ export function StoreMapView({ nearby, filters, onChangeView }: StoreMapViewProp
         ]}
       />
       <View pointerEvents="box-none" className="absolute inset-x-4 top-3">
-        <MapStatus query={query} center={viewport.center} hasMarkers={clusters.length > 0} />
+        <MapStatus
+          query={query}
+          center={viewport.center}
+          hasMarkers={clusters.length > 0}
+          countsClosedStores={filters.isOpenNow && cells.length > 0}
+        />
       </View>
       <View
         pointerEvents="box-none"
