@@ -14,6 +14,7 @@ import {
 } from './regions';
 import { StaticMarker } from './StaticMarker';
 import type { MapViewProps } from './types';
+import { useIsScreenReaderEnabled } from './useIsScreenReaderEnabled';
 import { useRemountKey } from './useRemountKey';
 import { useStackedMarkers } from './useStackedMarkers';
 
@@ -36,6 +37,7 @@ function MapInstance({
   const [isReady, setIsReady] = useState(false);
   const mapStyle = useMemo(() => buildMapStyle(scheme), [scheme]);
   const stackedMarkers = useStackedMarkers(markers);
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
 
   useEffect(() => {
     if (isReady) mapRef.current?.animateToRegion(convertToRegion(camera), ANIMATION_DURATION_MS);
@@ -73,7 +75,11 @@ function MapInstance({
         />
       )}
       {stackedMarkers.map((marker) => (
-        <StaticMarker key={`${scheme}/${marker.key}`} marker={marker} />
+        <StaticMarker
+          key={`${scheme}/${marker.key}`}
+          marker={marker}
+          isScreenReaderEnabled={isScreenReaderEnabled}
+        />
       ))}
     </MapView>
   );

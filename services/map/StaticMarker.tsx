@@ -8,11 +8,20 @@ import type { MapMarker } from './types';
 const DRAW_DURATION_MS = 500;
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
+interface StaticMarkerProps {
+  marker: MapMarker;
+  /**
+   * Screen readers announce a marker's `title`; `accessibilityLabel` does not reach the native
+   * marker. A title also opens a callout on each press, so it is set only for them.
+   */
+  isScreenReaderEnabled: boolean;
+}
+
 /**
  * Android draws a marker's view into a bitmap, which is blank if taken before the view has been
  * laid out. So the marker tracks changes only at first; turning that off takes the final bitmap.
  */
-export function StaticMarker({ marker }: { marker: MapMarker }): ReactElement {
+export function StaticMarker({ marker, isScreenReaderEnabled }: StaticMarkerProps): ReactElement {
   const [isDrawn, setIsDrawn] = useState(false);
 
   useEffect(() => {
@@ -26,7 +35,7 @@ export function StaticMarker({ marker }: { marker: MapMarker }): ReactElement {
       anchor={CENTER_ANCHOR}
       zIndex={marker.zIndex}
       tracksViewChanges={!isDrawn}
-      accessibilityLabel={marker.label}
+      title={isScreenReaderEnabled ? marker.label : undefined}
       stopPropagation
       onPress={marker.onPress}
     >
