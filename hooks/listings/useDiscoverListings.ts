@@ -5,6 +5,8 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
+import { isConnectionError } from '@/api/core/connection';
+import { RECOVERY_INTERVAL_MS } from '@/api/core/queryClient';
 import { fetchFollowedUpdates } from '@/api/listings/followedUpdates';
 import { listingKeys } from '@/api/listings/listingKeys';
 import { fetchBadgeOffers, fetchNearbyOffers } from '@/api/listings/offers';
@@ -20,6 +22,11 @@ import { useBackend } from '@/hooks/useServices';
 import { useVisibleListings, type VisibleListings } from './useVisibleListings';
 import { useVisiblePages } from './useVisiblePages';
 
+/** A query's own `refetchInterval` replaces the default, which retries after a connection error. */
+function getRefetchIntervalMs(error: Error | null): number {
+  return isConnectionError(error) ? RECOVERY_INTERVAL_MS : OFFER_LOOKAHEAD_MS;
+}
+
 /** The active offers in the search area, nearest first. */
 export function useNearbyOffers(
   category: Category | null,
@@ -32,7 +39,7 @@ export function useNearbyOffers(
       fetchNearbyOffers(backend, { area, category, cursor, now: Date.now() }),
     initialPageParam: null as NearestCursor<OfferListing> | null,
     getNextPageParam: (page) => page.nextCursor,
-    refetchInterval: OFFER_LOOKAHEAD_MS,
+    refetchInterval: ({ state }) => getRefetchIntervalMs(state.error),
   });
   return { query, ...useVisiblePages(query) };
 }
@@ -46,7 +53,7 @@ export function useFollowedUpdates(): VisibleListings<Listing> & { query: UseQue
     queryKey: listingKeys.followedUpdates(storeIds),
     queryFn: () => fetchFollowedUpdates(backend, storeIds, Date.now()),
     initialData: storeIds.length === 0 ? [] : undefined,
-    refetchInterval: OFFER_LOOKAHEAD_MS,
+    refetchInterval: ({ state }) => getRefetchIntervalMs(state.error),
   });
   return { query, ...useVisibleListings(query.data) };
 }
