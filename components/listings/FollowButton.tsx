@@ -8,16 +8,23 @@ import type { Toggle } from '@/hooks/core/useToggle';
 
 interface FollowButtonProps {
   follow: Toggle;
+  /** False in a list's row, which needs the width for the store's name. */
+  hasIcon?: boolean;
   className?: string;
 }
 
-export function FollowButton({ follow, className }: FollowButtonProps): ReactElement {
+export function FollowButton({
+  follow,
+  hasIcon = true,
+  className,
+}: FollowButtonProps): ReactElement {
   const { t } = useTranslation();
   const { isActive, setActive } = follow;
+  const icon = isActive ? Check : Plus;
   return (
     <Button
       label={t(isActive ? 'listings.following' : 'listings.follow')}
-      icon={isActive ? Check : Plus}
+      icon={hasIcon ? icon : undefined}
       variant={isActive ? 'secondary' : 'primary'}
       isCompact
       onPress={() => setActive(!isActive)}

@@ -6,8 +6,8 @@ import { View } from 'react-native';
 import { TouchableCard } from '@/components/ui/Card';
 import { Photo } from '@/components/ui/Photo';
 import { Text } from '@/components/ui/Text';
-import { getPublishedAt } from '@/domain/listings/publishedAt';
 import { getListingHref, type Listing } from '@/domain/listings/listing';
+import { getPublishedAt } from '@/domain/listings/publishedAt';
 import { useFollowedUpdates } from '@/hooks/listings/useDiscoverListings';
 import { formatTimeAgo, joinDetails } from '@/locales/format';
 

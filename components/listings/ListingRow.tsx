@@ -19,7 +19,9 @@ import { formatDistance, joinDetails } from '@/locales/format';
 import { formatListingTitle } from './listingText';
 
 const ROW_CLASSES = 'flex-row items-center gap-2 p-2.5';
-const THUMBNAIL_CLASSES = 'h-[68px] w-[68px]';
+const THUMBNAIL_CLASSES = { regular: 'h-[68px] w-[68px]', compact: 'h-12 w-12' };
+
+type RowSize = keyof typeof THUMBNAIL_CLASSES;
 
 interface ListingRowProps {
   listing: Listing;
@@ -28,6 +30,7 @@ interface ListingRowProps {
   /** What a screen reader announces for `status`. */
   statusLabel?: string;
   isDimmed?: boolean;
+  size?: RowSize;
   /** The control at the end of the row. */
   action: ReactNode;
 }
@@ -38,6 +41,7 @@ export function ListingRow({
   status,
   statusLabel,
   isDimmed = false,
+  size = 'regular',
   action,
 }: ListingRowProps): ReactElement {
   const { t } = useTranslation();
@@ -58,7 +62,10 @@ export function ListingRow({
         <Photo
           url={listing.imageUrl}
           category={listing.category}
-          className={mergeClassNames(THUMBNAIL_CLASSES, isDimmed ? 'opacity-50' : 'opacity-100')}
+          className={mergeClassNames(
+            THUMBNAIL_CLASSES[size],
+            isDimmed ? 'opacity-50' : 'opacity-100',
+          )}
         />
         <View className="flex-1 gap-0.5">
           <Text variant="bodyStrong" tone={isDimmed ? 'muted' : 'foreground'} numberOfLines={2}>
@@ -79,16 +86,21 @@ interface UnavailableRowProps {
   detail: string;
   /** The save or follow that keeps the item in the list. */
   toggle: Toggle;
+  size?: RowSize;
 }
 
 /** The row of an item that has been hidden or deleted. */
-export function UnavailableRow({ detail, toggle }: UnavailableRowProps): ReactElement {
+export function UnavailableRow({
+  detail,
+  toggle,
+  size = 'regular',
+}: UnavailableRowProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Card className={ROW_CLASSES}>
       <View
         className={mergeClassNames(
-          THUMBNAIL_CLASSES,
+          THUMBNAIL_CLASSES[size],
           'mr-1 items-center justify-center rounded-control bg-subtle',
         )}
       >

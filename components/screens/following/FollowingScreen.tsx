@@ -17,8 +17,11 @@ import { useProfile } from '@/hooks/users/useProfile';
 function FollowingRow({ store: { id, listing } }: { store: FollowedStore }): ReactElement {
   const { t } = useTranslation();
   const follow = useFollow(id);
-  if (listing) return <ListingRow listing={listing} action={<FollowButton follow={follow} />} />;
-  return <UnavailableRow detail={t('listings.types.store')} toggle={follow} />;
+  if (!listing) {
+    return <UnavailableRow detail={t('listings.types.store')} toggle={follow} size="compact" />;
+  }
+  const action = <FollowButton follow={follow} hasIcon={false} />;
+  return <ListingRow listing={listing} size="compact" action={action} />;
 }
 
 export function FollowingScreen(): ReactElement {
