@@ -5,10 +5,13 @@ import { CATEGORIES } from '@/domain/stores/category';
 import { buildStore } from '@/tests/support/builders/store';
 
 import type { Preview, Scenarios } from '../scenario';
+import { setStoreDaytime } from '../setStoreDaytime';
 
 const EMPTY_TOWN = { homeLat: 15.335, homeLng: 76.46, homeLabel: 'Hampi' };
 const DENSE_CENTER = { lat: 26.9239, lng: 75.8267 };
 const DENSE_STORE_COUNT = 450;
+/** A moved map starts to load within this time. */
+const MAP_LOAD_START_MS = 1500;
 const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
 
 /** Writes stores that are always closed, evenly spread around `center`. */
@@ -28,21 +31,27 @@ async function writeClosedStores({ firestore }: Preview, center: Coordinates): P
   await batch.commit();
 }
 
+async function captureMap({ page, captureScreen }: Preview, name: string): Promise<void> {
+  await page.waitForTimeout(MAP_LOAD_START_MS);
+  await page.getByText('Finding stores').waitFor({ state: 'hidden' });
+  await captureScreen(name);
+}
+
 const scenarios: Scenarios = {
-  async list({ page, openApp, setOnline, waitForText, captureScreen }) {
+  async list(preview) {
+    const { page, openApp, setOnline, waitForText, captureScreen } = preview;
+    await setStoreDaytime(page);
     await openApp('/', 'shopper');
     await waitForText(/^(Open|Closed)$/);
     await captureScreen('list');
 
     await page.getByRole('radio', { name: 'Map' }).click();
     await waitForText('min walk');
-    await page.getByText('Finding stores').waitFor({ state: 'hidden' });
-    await captureScreen('map');
+    await captureMap(preview, 'map');
 
     await page.getByRole('button', { name: 'Zoom out' }).click();
     await page.getByRole('button', { name: 'Zoom out' }).click();
-    await page.waitForTimeout(2000);
-    await captureScreen('map-radius');
+    await captureMap(preview, 'map-radius');
 
     await page.mouse.move(370, 460);
     await page.mouse.down();
@@ -94,12 +103,17 @@ const scenarios: Scenarios = {
     await waitForText('Stall 1');
 
     await page.getByRole('radio', { name: 'Map' }).click();
+    await captureMap(preview, 'map-dense');
+
     await page.getByRole('button', { name: 'Zoom out' }).click();
-    await waitForText('Move or zoom in');
-    await captureScreen('map-dense');
+    await page.getByRole('button', { name: 'Zoom out' }).click();
+    await captureMap(preview, 'map-dense-counts');
+
+    await page.getByRole('button', { name: 'Open now' }).click();
+    await waitForText('Numbers include closed stores');
+    await captureScreen('map-dense-open-now');
 
     await page.getByRole('radio', { name: 'List' }).click();
-    await page.getByRole('button', { name: 'Open now' }).click();
     await waitForText('Look farther');
     await captureScreen('look-farther');
   },

@@ -7,6 +7,7 @@ import { productSchema } from '@/domain/products/product';
 import { buildReaction } from '@/domain/reactions/reaction';
 
 import type { Scenarios } from '../scenario';
+import { setStoreDaytime } from '../setStoreDaytime';
 
 const REMOTE_LOCATION = { homeLat: 14.5, homeLng: 76.2 };
 
@@ -21,6 +22,7 @@ async function scrollDown(page: Page, distance: number): Promise<void> {
 
 const scenarios: Scenarios = {
   async browse({ page, openApp, navigateTo, waitForText, captureScreen }) {
+    await setStoreDaytime(page);
     await openApp('/', 'shopper');
     await waitForText(/Ends in/);
     await page.getByRole('button', { name: 'Stride Sports', exact: true }).waitFor();
@@ -60,7 +62,8 @@ const scenarios: Scenarios = {
     await captureScreen('share');
   },
 
-  async ownLists({ openApp, navigateTo, waitForText, captureScreen, setOnline }) {
+  async ownLists({ page, openApp, navigateTo, waitForText, captureScreen, setOnline }) {
+    await setStoreDaytime(page);
     await openApp('/following', 'shopper');
     await waitForText('Indigo Loom');
     await captureScreen('following');
@@ -155,7 +158,7 @@ const scenarios: Scenarios = {
 
     await preview.restoreBackend();
     await preview.stallBackend();
-    await navigateTo('/offers');
+    await navigateTo('/offers?category=fashion');
     await captureScreen('offers-loading');
 
     await navigateTo('/product/strideSportsProduct2');

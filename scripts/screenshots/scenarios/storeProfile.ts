@@ -1,7 +1,9 @@
 import type { Scenarios } from '../scenario';
+import { setStoreDaytime } from '../setStoreDaytime';
 
 const scenarios: Scenarios = {
   async details({ page, openApp, navigateTo, waitForText, captureScreen, setOnline }) {
+    await setStoreDaytime(page);
     await openApp('/store/strideSports', 'shopper');
     await waitForText('48, 12th Main Road');
     await captureScreen('store');
