@@ -5,7 +5,7 @@ import path from 'node:path';
 import * as z from 'zod';
 
 import { formatLocalities, formatSearchKeys, type Locality } from '@/domain/localities/locality';
-import { foldPlaceName } from '@/domain/localities/searchLocalities';
+import { foldLocalityName } from '@/domain/localities/searchLocalities';
 
 import { resolveProjectPath } from './paths';
 
@@ -87,7 +87,7 @@ function convertToLocality(city: City): Locality {
     countryCode,
     lat: Number(lat.toFixed(COORDINATE_DIGIT_COUNT)),
     lng: Number(lng.toFixed(COORDINATE_DIGIT_COUNT)),
-    searchKeys: formatSearchKeys([...new Set(names.map(foldPlaceName))].filter(Boolean)),
+    searchKeys: formatSearchKeys([...new Set(names.map(foldLocalityName))].filter(Boolean)),
   };
 }
 

@@ -2,7 +2,7 @@ import { type Coordinates, getDistanceKm, KM_PER_DEGREE } from '@/domain/geo/coo
 
 const KEY_SEPARATOR = '|';
 
-/** A place farther than this from a point does not describe it. */
+/** A locality farther than this from a point does not describe it. */
 const MAX_LABEL_DISTANCE_KM = 40;
 
 export interface Locality extends Coordinates {

@@ -7,7 +7,7 @@ const MAX_RESULT_COUNT = 12;
 const MAX_NAME_WORD_COUNT = 5;
 
 /** Reduces a name to what people type: lower case, without Latin accents or punctuation. */
-export function foldPlaceName(text: string): string {
+export function foldLocalityName(text: string): string {
   return foldLetters(text)
     .replace(/[\u0300-\u036f'‘’ʻʼ`]/g, '')
     .replace(/[\s\-–.,/()|]+/g, ' ')
@@ -37,16 +37,16 @@ function findByNameAndRegion(localities: Locality[], words: string[]): Locality[
     const regionText = words.slice(wordCount).join(' ');
     const matches = localities.filter(({ searchKeys }) => searchKeys.includes(wholeKey));
     const regionMatches = matches.filter(({ region }) =>
-      ` ${foldPlaceName(region)}`.includes(` ${regionText}`),
+      ` ${foldLocalityName(region)}`.includes(` ${regionText}`),
     );
     if (matches.length > 0) return [...new Set([...regionMatches, ...matches])];
   }
   return [];
 }
 
-/** Matches of equal rank keep the order of `localities`, which is by falling population. */
+/** Matches of equal rank keep the order of `localities`, which is by descending population. */
 export function searchLocalities(localities: Locality[], text: string): Locality[] {
-  const name = foldPlaceName(text);
+  const name = foldLocalityName(text);
   if (name === '') return [];
   const nameMatches = findByName(localities, name);
   const matches =

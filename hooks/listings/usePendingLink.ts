@@ -5,7 +5,7 @@ import { useEffect } from 'react';
 import { getListingHref, type ListingTarget } from '@/domain/listings/listing';
 import { parseListingLink } from '@/domain/listings/listingLink';
 
-// The router drops a link that arrives while a sign-in step stands in for the app's stack.
+// The router drops a link that arrives while a sign-in step is rendered instead of the app's stack.
 let pendingTarget: ListingTarget | null = null;
 
 /** Remembers the last shared link that reaches the running app. */

@@ -34,7 +34,7 @@ describe('deviceLocation.getPosition', () => {
     await expect(deviceLocation.getPosition()).rejects.toMatchObject({ reason: 'location_denied' });
   });
 
-  it('gives up on a fix that never arrives', async () => {
+  it('refuses when the position request times out', async () => {
     jest.useFakeTimers();
     setDeviceState(true, true);
 

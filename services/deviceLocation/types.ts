@@ -1,7 +1,7 @@
 import type { Coordinates } from '@/domain/geo/coordinates';
 
 export interface DeviceLocation {
-  /** Shows the system's prompt, unless the user has already answered it for good. */
+  /** Shows the system's prompt, unless the user has permanently granted or denied the permission. */
   requestPermission(): Promise<void>;
   /**
    * Never prompts. Rejects with a `RefusalError` whose reason is `location_denied`,

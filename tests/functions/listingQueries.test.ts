@@ -119,17 +119,17 @@ describe('fetchNearbyOffers', () => {
 
 describe('fetchBadgeOffers', () => {
   it('finds the offer of a store when another store fills the first page', async () => {
-    const [busyStore, quietStore] = [buildStoreAt(1), buildStoreAt(2)];
+    const [largeStore, smallStore] = [buildStoreAt(1), buildStoreAt(2)];
     await writeListings([
-      ...buildOffers(busyStore, 'busy', 45),
-      ...buildOffers(quietStore, 'quiet', 1, { endsAt: NOW + 9 * DAY_MS }),
+      ...buildOffers(largeStore, 'large', 45),
+      ...buildOffers(smallStore, 'small', 1, { endsAt: NOW + 9 * DAY_MS }),
     ]);
 
-    const [, quietOffers] = await Promise.all(
-      [busyStore, quietStore].map(({ id }) => fetchBadgeOffers(shopper.backend, id)),
+    const [, smallStoreOffers] = await Promise.all(
+      [largeStore, smallStore].map(({ id }) => fetchBadgeOffers(shopper.backend, id)),
     );
 
-    expect(quietOffers).toMatchObject([{ title: 'quiet' }]);
+    expect(smallStoreOffers).toMatchObject([{ title: 'small' }]);
   });
 });
 
