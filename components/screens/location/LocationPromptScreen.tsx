@@ -49,7 +49,7 @@ export function LocationPromptScreen(): ReactElement {
   }
   return (
     <Screen>
-      <ScrollBody className="px-6">
+      <ScrollBody>
         <RadarIllustration />
         <Heading variant="hero">{t('location.promptTitle')}</Heading>
         <Text tone="muted">{t('location.promptMessage')}</Text>
