@@ -53,9 +53,9 @@ const scenarios: Scenarios = {
     await page.getByRole('button', { name: 'Zoom out' }).click();
     await captureMap(preview, 'map-radius');
 
-    await page.mouse.move(370, 460);
+    await page.mouse.move(305, 470);
     await page.mouse.down();
-    await page.mouse.move(10, 200, { steps: 5 });
+    await page.mouse.move(10, 190, { steps: 5 });
     await page.mouse.up();
     await waitForText('Search here');
     await captureScreen('map-outside-radius');
