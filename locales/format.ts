@@ -22,6 +22,9 @@ export function formatNumber(value: number, options?: Intl.NumberFormatOptions):
   return formatter.format(value);
 }
 
+// i18next would write `{{count, number}}` for the text's language, and not for the device's region.
+i18n.services.formatter?.add('number', (value: number) => formatNumber(value));
+
 /** Formats 2500 as ₹2,500 and 14.9 as £14.90; `showsDecimals` forces ₹2,500.00. */
 export function formatMoney(amount: number, currency: string, showsDecimals = false): string {
   const digitCount = showsDecimals || !Number.isInteger(amount) ? 2 : 0;
