@@ -19,6 +19,7 @@ function getContrastRatio(firstColor, secondColor) {
 const STATUS_TOKENS = ['accent', 'success', 'warning', 'danger'];
 
 const TOKEN_PAIRS = [
+  ['foreground', 'raised'],
   ...['foreground', 'muted', ...STATUS_TOKENS].flatMap((text) =>
     ['background', 'surface', 'subtle'].map((surface) => [text, surface]),
   ),

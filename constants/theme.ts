@@ -4,6 +4,8 @@ const LIGHT_COLORS = {
   background: '#F7F3EC',
   surface: '#FFFDF9',
   subtle: '#EFE9DF',
+  /** The selected part of a control on `subtle`. */
+  raised: '#FFFDF9',
   border: '#E7E0D4',
   foreground: '#1A1714',
   muted: '#6B645A',
@@ -24,6 +26,7 @@ const DARK_COLORS: Record<ColorToken, string> = {
   background: '#161412',
   surface: '#211E1B',
   subtle: '#2A2622',
+  raised: '#474139',
   border: '#34302B',
   foreground: '#F7F3EC',
   muted: '#A79E92',

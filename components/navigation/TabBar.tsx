@@ -40,7 +40,7 @@ function TabButton({ tab, isSelected, onPress }: TabButtonProps): ReactElement {
       label={unreadCount > 0 ? t('common.unread', { label, count: unreadCount }) : label}
       aria-selected={isSelected}
       onPress={onPress}
-      className="min-w-touch shrink grow items-center justify-center gap-1 py-2.5"
+      className="min-w-touch shrink grow items-center justify-center gap-1 px-0.5 py-2.5"
     >
       <View>
         <Icon icon={icon} size={22} tone={tone} />
@@ -85,7 +85,7 @@ export function TabBar({
     <ThemeScope
       scheme={scheme}
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
-      className="absolute inset-x-0 bottom-0 px-3"
+      className="absolute inset-x-0 bottom-0 px-1.5 min-[360px]:px-3"
       style={{ paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_MARGIN) }}
     >
       <LinearGradient

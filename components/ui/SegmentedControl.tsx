@@ -41,7 +41,7 @@ export function SegmentedControl<Value extends string | number>({
             <View
               className={mergeClassNames(
                 'grow flex-row items-center justify-center gap-1.5 rounded-full border px-2.5',
-                isSelected ? 'border-border bg-surface' : 'border-subtle',
+                isSelected ? 'border-border bg-raised' : 'border-subtle',
               )}
             >
               {option.icon && <Icon icon={option.icon} size={15} tone={tone} />}
