@@ -80,4 +80,19 @@ describe('createProfile handler', () => {
 
     expect((await firestore.collection('billCodes').get()).size).toBe(1);
   });
+
+  it('refuses a call during which the deletion of its account finishes', async () => {
+    const firestore = await resetIsolatedFirestore();
+    const { userId } = await createTestAccount();
+    const context = createHandlerContext(firestore, buildUser({ id: userId }));
+    const runTransaction = firestore.runTransaction.bind(firestore);
+    jest.spyOn(firestore, 'runTransaction').mockImplementationOnce(async (update) => {
+      await getAdminAuth().deleteUser(userId);
+      return runTransaction(update);
+    });
+
+    const result = createProfile(context, { displayName: 'Meera' });
+
+    await expect(result).rejects.toMatchObject({ reason: 'signed_out' });
+  });
 });

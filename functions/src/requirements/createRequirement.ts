@@ -21,6 +21,7 @@ import { HOUR_MS } from '@/domain/time/durations';
 import type { UserContext } from '../platform/callable';
 import { checkRateLimit } from '../platform/rateLimit';
 import { readStore } from '../stores/readStore';
+import { readActiveUser } from '../users/readActiveUser';
 import { readRequirement } from './documents';
 
 /** Without it, posting and closing in a loop would flood every inbox nearby. */
@@ -57,8 +58,9 @@ export function createRequirement(
   context: UserContext,
   draft: RequirementDraft,
 ): Promise<Requirement> {
-  const { firestore, user, userId, now } = context;
+  const { firestore, userId, now } = context;
   return firestore.runTransaction(async (transaction) => {
+    const user = await readActiveUser(context, transaction);
     const storedRequirement = await readRequirement(firestore, transaction, draft.id);
     if (storedRequirement?.userId === userId) return storedRequirement;
     if (storedRequirement) throw new RefusalError('invalid_input', `id ${draft.id} is in use`);
