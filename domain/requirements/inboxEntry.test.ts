@@ -1,9 +1,10 @@
 import { KM_PER_DEGREE } from '@/domain/geo/coordinates';
 import type { Store } from '@/domain/stores/store';
-import { buildRequirement } from '@/tests/support/builders/requirement';
+import { buildRequirement, buildRequirementDraft } from '@/tests/support/builders/requirement';
 import { buildStore } from '@/tests/support/builders/store';
 
 import { getExpectedEntry, reachesStore } from './inboxEntry';
+import { buildNewRequirement } from './requirement';
 
 const NEARBY = buildRequirement({ radiusKm: 5 });
 const TARGETED = buildRequirement({ targetType: 'store', storeId: 'store' });
@@ -44,6 +45,18 @@ describe('getExpectedEntry', () => {
     const entry = getExpectedEntry({ ...state, store: buildStoreAt(distanceKm) });
 
     expect(entry?.distanceBandKm).toBe(expectedBandKm);
+  });
+
+  it('keeps the band of a targeted store that moves after the posting', () => {
+    const requirement = buildNewRequirement(buildRequirementDraft(), {
+      userId: 'shopper',
+      targetStore: buildStoreAt(2),
+      now: 0,
+    });
+
+    const entry = getExpectedEntry({ ...state, requirement, store: buildStoreAt(0) });
+
+    expect(entry?.distanceBandKm).toBe(3);
   });
 
   it('creates no entry once expiresAt has passed', () => {

@@ -2,10 +2,15 @@ import * as z from 'zod';
 
 import { idSchema } from '@/domain/documents/fields';
 import { getDistanceKm } from '@/domain/geo/coordinates';
-import { RADIUS_OPTIONS_KM, radiusKmSchema } from '@/domain/geo/searchArea';
 import { isStoreVisible, type Store } from '@/domain/stores/store';
+import { DAY_MS } from '@/domain/time/durations';
 
+import { distanceBandSchema, getDistanceBandKm } from './distanceBand';
 import { isRequirementActive, type Requirement, requirementSchema } from './requirement';
+
+/** Counted from `expiresAt`. The reply rate covers the same period, from `createdAt`. */
+export const ENTRY_RETENTION_DAYS = 30;
+export const ENTRY_RETENTION_MS = ENTRY_RETENTION_DAYS * DAY_MS;
 
 /** What one store sees of a requirement. No field identifies or locates the author. */
 export const inboxEntrySchema = requirementSchema
@@ -21,8 +26,7 @@ export const inboxEntrySchema = requirementSchema
     id: idSchema,
     requirementId: idSchema,
     storeId: idSchema,
-    /** The smallest radius option that reaches the store, or `null` beyond the largest. */
-    distanceBandKm: radiusKmSchema.nullable(),
+    distanceBandKm: distanceBandSchema,
     /** False once the requirement is stored as closed or expired. */
     isActive: z.boolean(),
     isReplied: z.boolean(),
@@ -57,7 +61,7 @@ export function reachesStore(
   );
 }
 
-interface EntryState {
+export interface EntryState {
   requirement: Requirement;
   store: Store;
   blockedStoreIds: string[];
@@ -73,9 +77,10 @@ export function getExpectedEntry(state: EntryState): InboxEntry | null {
   const isActive = isRequirementActive(requirement, now);
   const isReplied = requirement.replyStoreIds.includes(store.id);
   if (storedEntry && !isActive) return { ...storedEntry, isActive, isReplied };
+  if (now >= requirement.expiresAt + ENTRY_RETENTION_MS) return null;
   if (!isReplied && !(isActive && reachesStore(requirement, store, blockedStoreIds))) return null;
 
-  const distanceKm = getDistanceKm(requirement, store);
+  const { targetBandKm: distanceBandKm = getDistanceBandKm(requirement, store) } = requirement;
   return {
     id: getEntryId(requirement.id, store.id),
     requirementId: requirement.id,
@@ -84,7 +89,7 @@ export function getExpectedEntry(state: EntryState): InboxEntry | null {
     category: requirement.category,
     photoUrls: requirement.photoUrls,
     targetType: requirement.targetType,
-    distanceBandKm: RADIUS_OPTIONS_KM.find((option) => distanceKm <= option) ?? null,
+    distanceBandKm,
     isActive,
     isReplied,
     isDismissed: storedEntry?.isDismissed ?? false,

@@ -8,6 +8,8 @@ import { categorySchema } from '@/domain/stores/category';
 import type { Store } from '@/domain/stores/store';
 import { DAY_MS } from '@/domain/time/durations';
 
+import { distanceBandSchema, getDistanceBandKm } from './distanceBand';
+
 export const REQUIREMENT_TEXT_MIN_LENGTH = 10;
 export const REQUIREMENT_TEXT_MAX_LENGTH = 500;
 export const REQUIREMENT_MAX_PHOTO_COUNT = 3;
@@ -16,7 +18,7 @@ export const EXPIRY_OPTIONS_DAYS = [1, 3, 7] as const;
 export const DEFAULT_EXPIRY_DAYS = 3;
 export const ACTIVE_STATUSES: RequirementStatus[] = ['open', 'answered'];
 
-/** About 100 m, so that a store cannot find the author by moving across the radius. */
+/** About 100 m: the most that a store can learn by moving repeatedly across the radius. */
 const POSITION_DECIMAL_COUNT = 3;
 
 /** Has no underscore, which separates it from the store ID in the ID of an entry or a reply. */
@@ -47,11 +49,13 @@ export const requirementSchema = requirementDraftSchema.omit({ expiryDays: true 
   userId: idSchema,
   targetType: z.enum(['store', 'nearby']),
   storeName: z.string().nullable(),
+  /** The target store's band at posting, so that moving the store reveals nothing more. */
+  targetBandKm: distanceBandSchema.optional(),
   geohash: z.string(),
   status: statusSchema,
   replyStoreIds: z.array(idSchema),
   replyCount: z.number().int(),
-  /** The number of inbox entries. It is still rising until `isFanOutComplete`. */
+  /** The number of inbox entries, purged ones included. It is still rising until `isFanOutComplete`. */
   reachedStoreCount: z.number().int(),
   isFanOutComplete: z.boolean(),
   ...moderationFields,
@@ -77,6 +81,7 @@ export function buildNewRequirement(
     targetType: targetStore ? 'store' : 'nearby',
     storeId: targetStore?.id ?? null,
     storeName: targetStore?.name ?? null,
+    ...(targetStore && { targetBandKm: getDistanceBandKm(position, targetStore) }),
     status: 'open',
     replyStoreIds: [],
     replyCount: 0,
@@ -108,6 +113,16 @@ export function getRequirementStatus(
   now: number,
 ): RequirementStatus {
   return ACTIVE_STATUSES.includes(status) && now >= expiresAt ? 'expired' : status;
+}
+
+/** Returns the status that the author sees: a moderator's decision overrides the others. */
+export function getDisplayStatus(
+  requirement: Requirement,
+  now: number,
+): RequirementStatus | 'hidden' {
+  return requirement.moderationStatus === 'hidden'
+    ? 'hidden'
+    : getRequirementStatus(requirement, now);
 }
 
 export function isRequirementActive(requirement: Requirement, now: number): boolean {

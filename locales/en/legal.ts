@@ -1,3 +1,6 @@
+import { NOTIFICATION_RETENTION_DAYS } from '@/domain/notifications/notification';
+import { ENTRY_RETENTION_DAYS } from '@/domain/requirements/inboxEntry';
+
 export const legal = {
   consent: 'By continuing you accept the terms and privacy policy.',
   contactSupport: 'Contact support',
@@ -48,7 +51,7 @@ export const legal = {
       },
       {
         heading: 'Your location',
-        body: 'Your phone’s location is used to look up the stores around you and is not saved to your account. A place that you pick by hand is saved. A requirement keeps its position to about 100 m, so that it reaches nearby stores.',
+        body: 'Your phone’s location is used to look up the stores around you and is not saved to your account. A place that you pick by hand is saved. A requirement keeps its position to about 100 m, so that it reaches nearby stores. Stores aren’t shown that position, but one that keeps moving its own pin could work it out. A requirement sent to one store doesn’t allow this.',
       },
       {
         heading: 'What stores see',
@@ -61,6 +64,10 @@ export const legal = {
       {
         heading: 'Who else handles it',
         body: 'Google Firebase runs sign-in, the database and the server. Photos and videos are in Shopstroll’s file storage, where anyone with a file’s link can open it. The AI runs on a service that Shopstroll chooses. Apple or Google draws the map. There are no ads and no analytics, and your data is not sold.',
+      },
+      {
+        heading: 'How long we keep it',
+        body: `A store’s copy of your requirement is deleted ${ENTRY_RETENTION_DAYS} days after the requirement’s expiry date. Activity that you have read is deleted when it is ${NOTIFICATION_RETENTION_DAYS} days old. Your own requests, their replies and your bills stay until you delete your account.`,
       },
       {
         heading: 'On your phone',

@@ -4,9 +4,12 @@ import {
   markAllNotificationsRead,
   UNREAD_LIMIT,
 } from '@/api/notifications/notifications';
-import { getAdminFirestore } from '@/tests/support/adminSdk';
+import { writeDocuments } from '@/dev/seed/writeDocuments';
+import { NOTIFICATION_RETENTION_DAYS } from '@/domain/notifications/notification';
+import { DAY_MS } from '@/domain/time/durations';
+import { purgeNotifications } from '@/functions/src/notifications/purgeNotifications';
+import { getAdminAuth, getAdminFirestore, resetIsolatedFirestore } from '@/tests/support/adminSdk';
 import { buildReplyNotification } from '@/tests/support/builders/requirement';
-import { writeDocument } from '@/tests/support/documents';
 import { createTestUser, type TestUser } from '@/tests/support/testUsers';
 
 async function createUserWithBacklog(): Promise<TestUser> {
@@ -17,9 +20,7 @@ async function createUserWithBacklog(): Promise<TestUser> {
     id: `reply_${userId}_${index}`,
     userId,
   }));
-  await Promise.all(
-    notifications.map((item) => writeDocument(getAdminFirestore(), 'notifications', item)),
-  );
+  await writeDocuments(getAdminFirestore(), 'notifications', notifications);
   return testUser;
 }
 
@@ -39,4 +40,23 @@ it('marks all as read when they take several writes', async () => {
   await markAllNotificationsRead(testUser.backend, testUser.userId);
 
   expect(await fetchUnreadReplies(testUser)).toEqual([]);
+});
+
+it('purges only the read notifications that are past their retention period', async () => {
+  const firestore = await resetIsolatedFirestore();
+  const notifications = [
+    { id: 'oldRead', isRead: true, createdAt: 0 },
+    { id: 'oldUnread', isRead: false, createdAt: 0 },
+    { id: 'recentRead', isRead: true, createdAt: 1 },
+  ];
+  await writeDocuments(firestore, 'notifications', notifications);
+
+  await purgeNotifications({
+    firestore,
+    auth: getAdminAuth(),
+    now: NOTIFICATION_RETENTION_DAYS * DAY_MS,
+  });
+
+  const { docs } = await firestore.collection('notifications').get();
+  expect(docs.map(({ id }) => id)).toEqual(['oldUnread', 'recentRead']);
 });

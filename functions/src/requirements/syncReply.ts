@@ -67,7 +67,7 @@ function updateReplyState({ firestore }: ServerContext, requirementId: string): 
   });
 }
 
-/** Brings the requirement, the notification and the inbox entry in line with one reply. */
+/** Reconciles the requirement, the notification and the inbox entry with one reply. */
 export async function syncReply(context: ServerContext, key: ReplyKey): Promise<void> {
   const snapshot = await context.firestore.collection('requirements').doc(key.requirementId).get();
   const requirement = parseDocument(snapshot, requirementSchema);

@@ -36,7 +36,7 @@ function deactivateEntries(context: ServerContext, requirementId: string): Promi
   });
 }
 
-/** Brings a requirement's inbox entries in line with its current state, whatever the event was. */
+/** Reconciles a requirement's inbox entries with its current state, whatever the event was. */
 export async function syncRequirement(
   context: ServerContext,
   requirementId: string,
