@@ -15,6 +15,7 @@ import { getEntryId } from '@/domain/requirements/inboxEntry';
 import { getSourceReference, readCurrentListings } from '../listings/currentListings';
 import type { UserContext } from '../platform/callable';
 import { readRequirement } from '../requirements/documents';
+import { getEntryReference } from '../requirements/entryWrites';
 
 type ReportedContent = Pick<ModerationCase, 'storeId' | 'snapshot'>;
 
@@ -64,7 +65,7 @@ async function readReceivedRequirement(
 ): Promise<ReportedContent | null> {
   if (user.storeId === null) return null;
   const entryId = getEntryId(requirementId, user.storeId);
-  const entry = await transaction.get(firestore.collection('inboxEntries').doc(entryId));
+  const entry = await transaction.get(getEntryReference(firestore, entryId));
   const requirement = await readRequirement(firestore, transaction, requirementId);
   if (!entry.exists || requirement?.moderationStatus !== 'visible') return null;
 

@@ -1,56 +1,80 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
+import { parseDocuments } from '@/domain/documents/conversion';
 import { applyBlock, type BlockInput, MAX_BLOCKED_STORE_COUNT } from '@/domain/moderation/block';
 import { RefusalError } from '@/domain/refusal';
-import { ACTIVE_STATUSES } from '@/domain/requirements/requirement';
+import { getEntryId } from '@/domain/requirements/inboxEntry';
+import { ACTIVE_STATUSES, requirementSchema } from '@/domain/requirements/requirement';
+import type { Store } from '@/domain/stores/store';
+import type { User } from '@/domain/users/user';
 
 import { setFollow } from '../follows/setFollow';
 import type { UserContext } from '../platform/callable';
-import { reconcileEntry } from '../requirements/entryWrites';
+import {
+  addReachedStores,
+  getEntryReference,
+  parseEntries,
+  writeExpectedEntry,
+} from '../requirements/entryWrites';
+import { readStore } from '../stores/readStore';
 import { readActiveUser } from '../users/readActiveUser';
 
 /** A hidden store can be blocked, because one that its owner has hidden can still send bills. */
-async function checkBlockable({ firestore, user }: UserContext, storeId: string): Promise<void> {
+function checkBlockable(user: User, storeId: string, store: Store | null): void {
   if (storeId === user.storeId) {
     throw new RefusalError('block_own_store', `storeId ${storeId} is the caller's own store`);
   }
-  const { exists } = await firestore.collection('stores').doc(storeId).get();
-  if (!exists) throw new RefusalError('target_unavailable', `Store ${storeId} does not exist`);
-}
-
-function updateBlockedStoreIds(context: UserContext, input: BlockInput): Promise<void> {
-  const { firestore, userId } = context;
-  return firestore.runTransaction(async (transaction) => {
-    const user = await readActiveUser(context, transaction);
-    const blockedStoreIds = applyBlock(user.blockedStoreIds, input);
-    if (input.isBlocked && blockedStoreIds.length > MAX_BLOCKED_STORE_COUNT) {
-      throw new RefusalError(
-        'block_limit_reached',
-        `blockedStoreIds already has the maximum of ${MAX_BLOCKED_STORE_COUNT} entries`,
-        { count: MAX_BLOCKED_STORE_COUNT },
-      );
-    }
-    transaction.update(firestore.collection('users').doc(userId), { blockedStoreIds });
-  });
+  if (!store) throw new RefusalError('target_unavailable', `Store ${storeId} does not exist`);
+  const { blockedStoreIds } = user;
+  if (!blockedStoreIds.includes(storeId) && blockedStoreIds.length >= MAX_BLOCKED_STORE_COUNT) {
+    throw new RefusalError(
+      'block_limit_reached',
+      `blockedStoreIds already has the maximum of ${MAX_BLOCKED_STORE_COUNT} entries`,
+      { count: MAX_BLOCKED_STORE_COUNT },
+    );
+  }
 }
 
 /** Removes the caller's active requirements from the store's inbox, or delivers them again. */
-async function reconcileInbox(context: UserContext, storeId: string): Promise<void> {
-  const { docs: requirements } = await context.firestore
+async function reconcileInbox(
+  { firestore, userId, now }: UserContext,
+  transaction: Transaction,
+  store: Store,
+  blockedStoreIds: string[],
+): Promise<void> {
+  const activeRequirements = firestore
     .collection('requirements')
-    .where('userId', '==', context.userId)
+    .where('userId', '==', userId)
     .where('status', 'in', ACTIVE_STATUSES)
-    .where('expiresAt', '>', new Date(context.now))
-    .orderBy('expiresAt', 'desc')
-    .select()
-    .get();
-  await Promise.all(requirements.map(({ id }) => reconcileEntry(context, id, storeId)));
+    .where('expiresAt', '>', new Date(now))
+    .orderBy('expiresAt', 'desc');
+  const { docs } = await transaction.get(activeRequirements);
+  if (docs.length === 0) return;
+  const references = docs.map(({ id }) => getEntryReference(firestore, getEntryId(id, store.id)));
+  const storedEntries = parseEntries(await transaction.getAll(...references));
+
+  for (const requirement of parseDocuments(docs, requirementSchema)) {
+    const storedEntry = storedEntries.get(getEntryId(requirement.id, store.id)) ?? null;
+    const state = { requirement, store, blockedStoreIds, storedEntry, now };
+    const addedCount = writeExpectedEntry(firestore, transaction, state);
+    addReachedStores(firestore, transaction, requirement.id, addedCount);
+  }
 }
 
-/** Moves the caller's block to the state `isBlocked`. Every step is idempotent, for a retry. */
+/** Moves the caller's block to the state `isBlocked`. Both steps are idempotent, for a retry. */
 export async function setBlock(context: UserContext, input: BlockInput): Promise<null> {
+  const { firestore, userId } = context;
   const { storeId, isBlocked } = input;
-  if (isBlocked) await checkBlockable(context, storeId);
-  await updateBlockedStoreIds(context, input);
-  if (isBlocked) await setFollow(context, { storeId, isFollowing: false });
-  await reconcileInbox(context, storeId);
+  const isFollowing = await firestore.runTransaction(async (transaction) => {
+    const user = await readActiveUser(context, transaction);
+    const store = await readStore(firestore, transaction, storeId);
+    if (isBlocked) checkBlockable(user, storeId, store);
+
+    const blockedStoreIds = applyBlock(user.blockedStoreIds, input);
+    if (store) await reconcileInbox(context, transaction, store, blockedStoreIds);
+    transaction.update(firestore.collection('users').doc(userId), { blockedStoreIds });
+    return user.followedStoreIds.includes(storeId);
+  });
+  if (isBlocked && isFollowing) await setFollow(context, { storeId, isFollowing: false });
   return null;
 }

@@ -1,6 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
+import {
+  type DocumentReference,
+  type DocumentSnapshot,
+  FieldValue,
+  type Firestore,
+  type Transaction,
+} from 'firebase-admin/firestore';
 
 import {
   convertToDocumentData,
@@ -8,6 +14,7 @@ import {
   parseDocuments,
 } from '@/domain/documents/conversion';
 import {
+  type EntryState,
   getEntryId,
   getExpectedEntry,
   type InboxEntry,
@@ -22,8 +29,12 @@ import type { ServerContext } from '../platform/admin';
 import { readStore } from '../stores/readStore';
 import { readRequirement } from './documents';
 
+export function getEntryReference(firestore: Firestore, entryId: string): DocumentReference {
+  return firestore.collection('inboxEntries').doc(entryId);
+}
+
 export function deleteEntry(firestore: Firestore, transaction: Transaction, entryId: string): void {
-  transaction.delete(firestore.collection('inboxEntries').doc(entryId));
+  transaction.delete(getEntryReference(firestore, entryId));
   transaction.delete(getNotificationReference(firestore, 'requirement', entryId));
 }
 
@@ -45,7 +56,7 @@ function writeEntry(
   transaction: Transaction,
   { store, entry, isNew }: { store: Store; entry: InboxEntry; isNew: boolean },
 ): void {
-  transaction.set(firestore.collection('inboxEntries').doc(entry.id), convertToDocumentData(entry));
+  transaction.set(getEntryReference(firestore, entry.id), convertToDocumentData(entry));
   if (!entry.isActive) {
     transaction.delete(getNotificationReference(firestore, 'requirement', entry.id));
   } else if (isNew && !entry.isReplied) {
@@ -62,6 +73,27 @@ function writeEntry(
   }
 }
 
+/** Returns the entries that exist among `snapshots`, by ID. */
+export function parseEntries(snapshots: DocumentSnapshot[]): Map<string, InboxEntry> {
+  const storedSnapshots = snapshots.filter(({ exists }) => exists);
+  const entries = parseDocuments(storedSnapshots, inboxEntrySchema);
+  return new Map(entries.map((entry) => [entry.id, entry]));
+}
+
+/** Creates, updates or deletes one entry. Returns the change in the number of entries. */
+export function writeExpectedEntry(
+  firestore: Firestore,
+  transaction: Transaction,
+  state: EntryState,
+): number {
+  const { requirement, store, storedEntry } = state;
+  const entry = getExpectedEntry(state);
+  if (isDeepStrictEqual(entry, storedEntry)) return 0;
+  if (entry) writeEntry(firestore, transaction, { store, entry, isNew: !storedEntry });
+  else deleteEntry(firestore, transaction, getEntryId(requirement.id, store.id));
+  return Number(entry !== null) - Number(storedEntry !== null);
+}
+
 /** Creates, updates or deletes the entry of each of `stores`, which `transaction` has read. */
 export async function reconcileEntries(
   { firestore, now }: ServerContext,
@@ -71,31 +103,23 @@ export async function reconcileEntries(
 ): Promise<void> {
   const [authorSnapshot, ...entrySnapshots] = await transaction.getAll(
     firestore.collection('users').doc(requirement.userId),
-    ...stores.map(({ id }) =>
-      firestore.collection('inboxEntries').doc(getEntryId(requirement.id, id)),
-    ),
+    ...stores.map(({ id }) => getEntryReference(firestore, getEntryId(requirement.id, id))),
   );
   const author = authorSnapshot && parseDocument(authorSnapshot, userSchema);
   if (!author || author.isDeleting) return;
   const { blockedStoreIds } = author;
-  const storedEntries = parseDocuments(
-    entrySnapshots.filter(({ exists }) => exists),
-    inboxEntrySchema,
-  );
+  const storedEntries = parseEntries(entrySnapshots);
 
   let addedCount = 0;
   for (const store of stores) {
-    const storedEntry = storedEntries.find(({ storeId }) => storeId === store.id) ?? null;
-    const entry = getExpectedEntry({ requirement, store, blockedStoreIds, storedEntry, now });
-    if (isDeepStrictEqual(entry, storedEntry)) continue;
-    if (entry) writeEntry(firestore, transaction, { store, entry, isNew: !storedEntry });
-    else deleteEntry(firestore, transaction, getEntryId(requirement.id, store.id));
-    addedCount += Number(entry !== null) - Number(storedEntry !== null);
+    const storedEntry = storedEntries.get(getEntryId(requirement.id, store.id)) ?? null;
+    const state = { requirement, store, blockedStoreIds, storedEntry, now };
+    addedCount += writeExpectedEntry(firestore, transaction, state);
   }
   addReachedStores(firestore, transaction, requirement.id, addedCount);
 }
 
-/** Brings one store's entry for one requirement in line with their current state. */
+/** Reconciles the entry of `storeId` for `requirementId` with the current state of both. */
 export function reconcileEntry(
   context: ServerContext,
   requirementId: string,
@@ -108,7 +132,7 @@ export function reconcileEntry(
     if (requirement && store) return reconcileEntries(context, transaction, requirement, [store]);
 
     const entryId = getEntryId(requirementId, storeId);
-    const { exists } = await transaction.get(firestore.collection('inboxEntries').doc(entryId));
+    const { exists } = await transaction.get(getEntryReference(firestore, entryId));
     if (!exists) return;
     deleteEntry(firestore, transaction, entryId);
     if (requirement) addReachedStores(firestore, transaction, requirementId, -1);

@@ -62,6 +62,16 @@ it('removes the shopper’s active requirement from the store’s inbox', async 
   await setBlock(context, BLOCK);
 
   expect(await readData('inboxEntries/requirement_store')).toBeUndefined();
+  expect(await readData('requirements/requirement')).toMatchObject({ reachedStoreCount: 0 });
+});
+
+it('keeps an entry that the store has answered', async () => {
+  await deliverRequirement();
+  await firestore.doc('requirements/requirement').update({ replyStoreIds: ['store'] });
+
+  await setBlock(context, BLOCK);
+
+  expect(await readData('inboxEntries/requirement_store')).toMatchObject({ isReplied: true });
 });
 
 it('delivers the requirement again after an unblock', async () => {
@@ -97,7 +107,9 @@ it('refuses a store that does not exist', async () => {
 });
 
 it('refuses the caller’s own store', async () => {
-  const result = setBlock(createHandlerContext(firestore, buildUser({ storeId: 'store' })), BLOCK);
+  await firestore.doc('users/shopper').update({ storeId: 'store' });
+
+  const result = setBlock(context, BLOCK);
 
   await expect(result).rejects.toMatchObject({ reason: 'block_own_store' });
 });
