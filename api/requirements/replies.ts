@@ -9,9 +9,12 @@ import {
   where,
 } from 'firebase/firestore';
 
+import { createBatchedRead } from '@/api/core/batchedRead';
 import { fetchDocument } from '@/api/core/reads';
 import { type LiveQueryOptions, watchDocuments } from '@/api/core/subscriptions';
 import { commitWrites } from '@/api/core/writes';
+import { fetchListingsById } from '@/api/listings/listings';
+import { getListingId, type StoreListing } from '@/domain/listings/listing';
 import { getEntryId } from '@/domain/requirements/inboxEntry';
 import { type Reply, type ReplyContent, replySchema } from '@/domain/requirements/reply';
 import type { Backend } from '@/services/backend/types';
@@ -19,6 +22,7 @@ import type { Backend } from '@/services/backend/types';
 export const replyKeys = {
   list: (requirementId: string, maxCount: number) =>
     ['replies', 'list', requirementId, maxCount] as const,
+  store: (storeId: string) => ['replies', 'store', storeId] as const,
   own: (entryId: string) => ['replies', 'own', entryId] as const,
 };
 
@@ -43,6 +47,21 @@ export function getRepliesQuery(
     queryKey: replyKeys.list(requirementId, maxCount),
     subscribe: watchDocuments(backend, newest, replySchema),
   };
+}
+
+const fetchListingBatch = createBatchedRead(fetchListingsById);
+
+/**
+ * Returns `null` for a hidden or deleted store. It reads listings, because the rules may deny a
+ * query of `stores` by ID when one of the IDs is not visible.
+ */
+export async function fetchReplyStore(
+  backend: Backend,
+  storeId: string,
+): Promise<StoreListing | null> {
+  const listingId = getListingId('store', storeId);
+  const listing = (await fetchListingBatch(backend, listingId)).get(listingId);
+  return listing?.type === 'store' ? listing : null;
 }
 
 export function fetchOwnReply(backend: Backend, entryId: string): Promise<Reply | null> {

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Text } from '@/components/ui/Text';
 import {
-  getRequirementStatus,
+  getDisplayStatus,
   isRequirementActive,
   type Requirement,
 } from '@/domain/requirements/requirement';
@@ -30,8 +30,7 @@ export function RequirementStatusLine({
   now,
 }: RequirementStatusLineProps): ReactElement {
   const { t } = useTranslation();
-  const status =
-    requirement.moderationStatus === 'hidden' ? 'hidden' : getRequirementStatus(requirement, now);
+  const status = getDisplayStatus(requirement, now);
   return (
     <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
       <Badge label={t(`requirements.statuses.${status}`)} tone={STATUS_TONES[status]} />

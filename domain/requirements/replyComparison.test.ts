@@ -32,6 +32,12 @@ it('marks the lowest price and the nearest among the available replies', () => {
   expect(replies.filter(({ isNearest }) => isNearest)).toMatchObject([{ id: 'near' }]);
 });
 
+it('marks no reply of a partial list', () => {
+  const replies = rankReplies(REPLIES, 'price', { isPartial: true });
+
+  expect(replies.filter(({ isLowestPrice, isNearest }) => isLowestPrice || isNearest)).toEqual([]);
+});
+
 it('does not mark a lone reply', () => {
   const replies = rankReplies([buildLocatedReply('only', 1)], 'price');
 

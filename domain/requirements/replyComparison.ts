@@ -48,12 +48,16 @@ function getMarks(reply: LocatedReply, availableReplies: LocatedReply[]): ReplyM
   };
 }
 
-/** Sorts and marks replies. One that is out of stock is never marked, and comes last. */
+/**
+ * Sorts and marks replies. One that is out of stock is never marked, and comes last. A partial
+ * list has no marks, because the best reply may be among the rest.
+ */
 export function rankReplies<T extends LocatedReply>(
   replies: T[],
   order: ReplyOrder,
+  { isPartial = false } = {},
 ): (T & ReplyMarks)[] {
-  const availableReplies = replies.filter(isAvailable);
+  const availableReplies = isPartial ? [] : replies.filter(isAvailable);
   return replies
     .map((reply) => ({ ...reply, ...getMarks(reply, availableReplies) }))
     .sort((first, second) => compareReplies(first, second, order));

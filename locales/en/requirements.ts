@@ -1,3 +1,5 @@
+import { ENTRY_RETENTION_DAYS } from '@/domain/requirements/inboxEntry';
+
 export const requirements = {
   post: 'Post requirement',
   sendToStore: 'Send requirement to this store',
@@ -26,14 +28,14 @@ export const requirements = {
   form: {
     title: 'New requirement',
     text: 'What you need',
-    textPlaceholder: 'Size, colour, budget, when you need it…',
+    textPlaceholder: 'Size, colour, budget, by when…',
     textHint: '{{length}}/{{maxLength}} · Stores never see your name or address.',
     category: 'Category',
     photos: 'Photos',
     target: 'Send to',
     nearby: 'Stores nearby',
     oneStore: 'One store',
-    nearbyHint: 'Every store in the category you choose within {{radiusKm}} km.',
+    nearbyHint: 'Every store within {{radiusKm}} km in this category.',
     changeStore: 'Change',
     pickerTitle: 'Choose a store',
     pickerEmpty: 'No such stores within {{radiusKm}} km.',
@@ -51,6 +53,8 @@ export const requirements = {
     sentNearby_other: 'sent to {{count}} stores within {{radiusKm}} km',
     sentToStore: 'sent to {{storeName}}',
     orders: { price: 'Price', distance: 'Distance', newest: 'Newest' },
+    partial: 'Comparing the newest {{count}}',
+    showOlder: 'Load more',
     lowestPrice: 'Lowest price',
     nearest: 'Nearest',
     edited: 'edited',
@@ -89,7 +93,7 @@ export const requirements = {
       },
       replied: {
         title: 'No replies *yet*',
-        message: 'Requests you answer are kept here, and you can edit a reply while they’re open.',
+        message: `You can edit a reply while its request is open. It stays here until ${ENTRY_RETENTION_DAYS} days after the request expires.`,
       },
       dismissed: {
         title: 'Nothing *dismissed*',

@@ -44,6 +44,9 @@ async function createOpenRequirement() {
   const owner = await createTestStoreOwner({ location: moveNorth(shopper.location, 2) });
   const requirementId = await postRequirement(shopper);
   await waitUntil(async () => expect(await readInboxTexts(owner)).toEqual([TEXT]));
+  // A reply shows its store's listing, which another trigger writes.
+  const listing = getAdminFirestore().doc(`listings/store_${owner.store.id}`);
+  await waitUntil(async () => expect((await listing.get()).exists).toBe(true));
   return { shopper, owner, requirementId };
 }
 

@@ -12,7 +12,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Photo } from '@/components/ui/Photo';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import type { ComparedReply } from '@/hooks/requirements/useReplies';
+import { type ComparedReply, useStorePhone } from '@/hooks/requirements/useReplies';
 import { callStore } from '@/hooks/stores/storeActions';
 import { formatDistance, formatMoney, formatTimeAgo, joinDetails } from '@/locales/format';
 
@@ -25,18 +25,19 @@ interface ReplyCardProps {
 export function ReplyCard({ reply, isNew, now }: ReplyCardProps): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
-  const { store, price, currency } = reply;
-  const { name: storeName, phone } = store;
+  const { store, storeId, price, currency } = reply;
+  const { storeName } = store;
+  const phone = useStorePhone(store);
   const details = joinDetails(
     formatDistance(reply.distanceKm),
     formatTimeAgo(reply.createdAt, now),
     reply.updatedAt > reply.createdAt && t('requirements.detail.edited'),
   );
-  const openStore = (): void => router.push(`/store/${store.id}`);
+  const openStore = (): void => router.push(`/store/${storeId}`);
 
   return (
     <Card className="gap-2.5 p-3">
-      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
+      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
         <Touchable
           role="link"
           label={storeName}
@@ -44,7 +45,7 @@ export function ReplyCard({ reply, isNew, now }: ReplyCardProps): ReactElement {
           onPress={openStore}
           className="grow basis-40 flex-row items-center gap-3"
         >
-          <Photo url={store.coverUrl} category={store.category} className="h-touch w-touch" />
+          <Photo url={store.storeCoverUrl} category={store.category} className="h-touch w-touch" />
           <View className="flex-1">
             <Text variant="bodyStrong" numberOfLines={2}>
               {storeName}
@@ -77,7 +78,7 @@ export function ReplyCard({ reply, isNew, now }: ReplyCardProps): ReactElement {
             onPress={() => callStore(phone)}
           />
         )}
-        <StoreMoreButton store={store} />
+        <StoreMoreButton store={{ id: storeId, name: storeName }} />
       </View>
     </Card>
   );

@@ -1,8 +1,10 @@
+import Clock from 'lucide-react-native/icons/clock';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { RequirementSkeleton } from '@/components/requirements/RequirementSkeleton';
+import { Notice } from '@/components/ui/Notice';
 import { PagedList } from '@/components/ui/PagedList';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -12,7 +14,7 @@ import { isRequirementActive, type Requirement } from '@/domain/requirements/req
 import { useNow } from '@/hooks/core/useNow';
 import { useMarkReadOnFocus } from '@/hooks/notifications/useMarkRead';
 import { useUnreadReplies } from '@/hooks/notifications/useNotifications';
-import { useReplies } from '@/hooks/requirements/useReplies';
+import { useReplies, useReplyCount } from '@/hooks/requirements/useReplies';
 
 import { NoReplies } from './NoReplies';
 import { ReplyCard } from './ReplyCard';
@@ -23,20 +25,27 @@ export function RequestDetailBody({ requirement }: { requirement: Requirement })
   const { t } = useTranslation();
   const now = useNow([requirement.expiresAt]);
   const [order, setOrder] = useState<ReplyOrder>('price');
-  const replies = useReplies(requirement.id, order);
+  const replies = useReplies(requirement, order);
   const newNotificationIds = useMarkReadOnFocus(useUnreadReplies(requirement.id));
-  const replyCount = replies.items?.length ?? 0;
+  const totalCount = useReplyCount(requirement);
+  const shownCount = replies.items?.length ?? 0;
   const isActive = isRequirementActive(requirement, now);
+
+  function loadOlderReplies(): void {
+    if (replies.hasNextPage) void replies.fetchNextPage();
+  }
 
   const header = (
     <View className="gap-3 pb-3 pt-1">
       <RequestSummary requirement={requirement} now={now} />
-      {replyCount > 0 && (
+      {shownCount > 0 && (
         <SectionHeader
-          title={t('requirements.replyCount', { count: replyCount })}
-          className="flex-wrap content-center"
+          title={t('requirements.replyCount', {
+            count: replies.isPartial ? totalCount : shownCount,
+          })}
+          className="flex-wrap content-center gap-x-6"
         >
-          {replyCount > 1 && (
+          {shownCount > 1 && (
             <SegmentedControl
               options={REPLY_ORDERS.map((value) => ({
                 value,
@@ -44,9 +53,18 @@ export function RequestDetailBody({ requirement }: { requirement: Requirement })
               }))}
               value={order}
               onChange={setOrder}
+              className="grow"
             />
           )}
         </SectionHeader>
+      )}
+      {replies.items && replies.isPartial && (
+        <Notice
+          icon={Clock}
+          tone="muted"
+          message={t('requirements.detail.partial', { count: shownCount })}
+          action={{ label: t('requirements.detail.showOlder'), onPress: loadOlderReplies }}
+        />
       )}
     </View>
   );

@@ -8,9 +8,9 @@ import { Badge } from '@/components/ui/Badge';
 import { TouchableCard } from '@/components/ui/Card';
 import { Photo } from '@/components/ui/Photo';
 import { Text } from '@/components/ui/Text';
-import { getRequirementStatus, type Requirement } from '@/domain/requirements/requirement';
+import { getDisplayStatus, type Requirement } from '@/domain/requirements/requirement';
 import { useNow } from '@/hooks/core/useNow';
-import { useContentFilter } from '@/hooks/moderation/useContentFilter';
+import { useReplyCount } from '@/hooks/requirements/useReplies';
 import { joinDetails } from '@/locales/format';
 
 interface RequestCardProps {
@@ -21,14 +21,13 @@ interface RequestCardProps {
 export function RequestCard({ requirement, unreadCount }: RequestCardProps): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
-  const isAllowed = useContentFilter();
+  const replyCount = useReplyCount(requirement);
   const now = useNow([requirement.expiresAt]);
-  const { id, text, category, photoUrls, radiusKm, storeName, replyStoreIds } = requirement;
+  const { id, text, category, photoUrls, radiusKm, storeName } = requirement;
 
-  const replyCount = replyStoreIds.filter((storeId) => isAllowed(storeId)).length;
   const replyLabel = t('requirements.replyCount', { count: replyCount });
   const unreadLabel = unreadCount > 0 && t('requirements.newCount', { count: unreadCount });
-  const statusLabel = t(`requirements.statuses.${getRequirementStatus(requirement, now)}`);
+  const statusLabel = t(`requirements.statuses.${getDisplayStatus(requirement, now)}`);
 
   return (
     <TouchableCard

@@ -1,7 +1,8 @@
 import { writeDocuments } from '@/dev/seed/writeDocuments';
+import { MAX_AMOUNT } from '@/domain/money/amount';
 import { MAX_ACTIVE_REQUIREMENT_COUNT } from '@/domain/requirements/requirement';
-import { DAY_MS } from '@/domain/time/durations';
-import { buildRequirement } from '@/tests/support/builders/requirement';
+import { DAY_MS, MINUTE_MS } from '@/domain/time/durations';
+import { buildReply, buildRequirement } from '@/tests/support/builders/requirement';
 
 import type { Preview, Scenarios } from '../scenario';
 
@@ -138,6 +139,40 @@ const scenarios: Scenarios = {
     }
     await waitForText('with 45 candles');
     await captureScreen('requests-last-page');
+  },
+
+  async manyReplies(preview) {
+    const { firestore, openApp, createUser, waitForText, captureScreen } = preview;
+    const account = await createUser();
+    const requirementId = 'manyReplies';
+    // A reply adds an inbox entry, and the food store's inbox is captured below.
+    const { docs } = await firestore
+      .collection('stores')
+      .where('status', '==', 'active')
+      .where('category', '!=', 'food')
+      .limit(24)
+      .get();
+    const replies = docs.map(({ id: storeId }, index) =>
+      buildReply({
+        requirementId,
+        storeId,
+        price: MAX_AMOUNT - 0.5 - index * 1_000_000,
+        createdAt: Date.now() - index * MINUTE_MS,
+        updatedAt: 0,
+      }),
+    );
+    await writeDocuments(firestore, 'requirements', [
+      buildRequirement({ id: requirementId, userId: account.id, status: 'closed' }),
+    ]);
+    await writeDocuments(firestore, 'replies', replies);
+
+    await openApp(`/request/${requirementId}`, account);
+    await waitForText('Load more');
+    await captureScreen('request-partial');
+
+    await pressButton(preview, 'Load more');
+    await waitForText('Lowest price');
+    await captureScreen('request-large-prices');
   },
 
   async inbox(preview) {
