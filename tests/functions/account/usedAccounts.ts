@@ -1,8 +1,5 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Firestore } from 'firebase-admin/firestore';
 
-import type { Coordinates } from '@/domain/geo/coordinates';
 import { rejectBill } from '@/functions/src/bills/rejectBill';
 import { setFollow } from '@/functions/src/follows/setFollow';
 import { generateInsights } from '@/functions/src/insights/generateInsights';
@@ -15,14 +12,14 @@ import { createRequirement } from '@/functions/src/requirements/createRequiremen
 import { syncReply } from '@/functions/src/requirements/syncReply';
 import { syncRequirement } from '@/functions/src/requirements/syncRequirement';
 
-import { createShopperContext, issueBill } from './billing';
-import { buildOffer } from './builders/offer';
-import { buildProduct } from './builders/product';
-import { buildReel } from './builders/reel';
-import { buildReply, buildRequirementDraft } from './builders/requirement';
-import { buildStore } from './builders/store';
-import { writeDocument } from './documents';
-import { testLanguageModel } from './testLanguageModel';
+import { createShopperContext, issueBill } from '@/tests/support/billing';
+import { buildOffer } from '@/tests/support/builders/offer';
+import { buildProduct } from '@/tests/support/builders/product';
+import { buildReel } from '@/tests/support/builders/reel';
+import { buildReply, buildRequirementDraft } from '@/tests/support/builders/requirement';
+import { buildStore } from '@/tests/support/builders/store';
+import { writeDocument } from '@/tests/support/documents';
+import { testLanguageModel } from '@/tests/support/testLanguageModel';
 
 /** A store owner who also shops. `contentId` is the ID of their product, offer and reel. */
 export interface UsedAccount extends UserContext {
@@ -31,19 +28,19 @@ export interface UsedAccount extends UserContext {
   requirementId: string;
 }
 
-function generateId(): string {
-  return randomUUID().replaceAll('-', '');
-}
-
 async function createAccount(
   firestore: Firestore,
   userId: string,
-  location: Coordinates,
+  prefix: string,
 ): Promise<UsedAccount> {
-  const [storeId, contentId, requirementId] = [generateId(), generateId(), generateId()];
+  const [storeId, contentId, requirementId] = [
+    `${prefix}Store`,
+    `${prefix}Content`,
+    `${prefix}Requirement`,
+  ];
   const content = { id: contentId, storeId };
   const context = await createShopperContext(firestore, { id: userId, storeId });
-  const store = buildStore({ id: storeId, ownerId: userId, ...location });
+  const store = buildStore({ id: storeId, ownerId: userId });
   await writeDocument(firestore, 'stores', { ...store, coverUrl: 'https://media.example/cover' });
   await writeDocument(firestore, 'products', buildProduct(content));
   await writeDocument(firestore, 'offers', buildOffer(content));
@@ -62,8 +59,7 @@ async function shopAtStore(shopper: UsedAccount, owner: UsedAccount): Promise<vo
   }
   await setReaction(shopper, { kind: 'save', targetType: 'product', targetId, isActive: true });
 
-  const { lat, lng } = (await firestore.doc(`stores/${storeId}`).get()).data() ?? {};
-  await createRequirement(shopper, buildRequirementDraft({ id: requirementId, lat, lng }));
+  await createRequirement(shopper, buildRequirementDraft({ id: requirementId }));
   await syncRequirement(shopper, requirementId);
   await writeDocument(firestore, 'replies', buildReply({ requirementId, storeId }));
   await syncReply(shopper, { requirementId, storeId });
@@ -87,27 +83,16 @@ async function shopAtStore(shopper: UsedAccount, owner: UsedAccount): Promise<vo
 export async function createUsedAccounts(
   firestore: Firestore,
   userId: string,
-  location: Coordinates,
 ): Promise<{ account: UsedAccount; other: UsedAccount }> {
-  const account = await createAccount(firestore, userId, location);
-  const other = await createAccount(firestore, generateId(), location);
+  const account = await createAccount(firestore, userId, 'deleted');
+  const other = await createAccount(firestore, 'keptUser', 'kept');
   await shopAtStore(account, other);
   await shopAtStore(other, account);
 
-  const shopper = await createShopperContext(firestore, { id: generateId() });
+  const shopper = await createShopperContext(firestore, { id: 'shopper' });
   const like = { kind: 'like', targetType: 'product', targetId: other.contentId } as const;
   await setFollow(shopper, { storeId: other.storeId, isFollowing: true });
   await setReaction(shopper, { ...like, isActive: true });
   await setBlock(shopper, { storeId: account.storeId, isBlocked: true });
   return { account, other };
-}
-
-/** Returns the path of every document, in any collection, that has `id` in its path or data. */
-export async function findDocumentPaths(firestore: Firestore, id: string): Promise<string[]> {
-  const collections = await firestore.listCollections();
-  const results = await Promise.all(collections.map((collection) => collection.get()));
-  return results
-    .flatMap(({ docs }) => docs)
-    .filter((snapshot) => JSON.stringify([snapshot.id, snapshot.data()]).includes(id))
-    .map(({ ref }) => ref.path);
 }
