@@ -19,12 +19,7 @@ function SuggestedProduct({ product }: { product: ProductListing }): ReactElemen
   const { t } = useTranslation();
   return (
     <View className="flex-row items-center gap-2.5 rounded-control bg-subtle p-2 pr-3">
-      <Photo
-        url={product.imageUrl}
-        category={product.category}
-        iconSize={18}
-        className="h-10 w-10"
-      />
+      <Photo url={product.imageUrl} category={product.category} className="h-14 w-14" />
       <View className="flex-1">
         <Text variant="label" tone="muted">
           {t('requirements.inbox.suggestion')}
@@ -32,16 +27,16 @@ function SuggestedProduct({ product }: { product: ProductListing }): ReactElemen
         <Text variant="captionStrong" numberOfLines={2}>
           {product.title}
         </Text>
-      </View>
-      <View className="items-end">
-        {product.price !== null && (
-          <Text variant="bodyStrong" isNumeric>
-            {formatMoney(product.price, product.currency)}
+        <View className="flex-row flex-wrap gap-x-2">
+          {product.price !== null && (
+            <Text variant="captionStrong" isNumeric>
+              {formatMoney(product.price, product.currency)}
+            </Text>
+          )}
+          <Text variant="caption" tone={AVAILABILITY_TONES[product.availability]}>
+            {t(`availability.${product.availability}`)}
           </Text>
-        )}
-        <Text variant="caption" tone={AVAILABILITY_TONES[product.availability]}>
-          {t(`availability.${product.availability}`)}
-        </Text>
+        </View>
       </View>
     </View>
   );
@@ -67,7 +62,7 @@ export function ReplyActions({ entry, onWrite }: ReplyActionsProps): ReactElemen
   return (
     <>
       {product && <SuggestedProduct product={product} />}
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         {product && (
           <Button
             label={t('requirements.inbox.replyWithProduct')}
@@ -75,7 +70,7 @@ export function ReplyActions({ entry, onWrite }: ReplyActionsProps): ReactElemen
             isLoading={sendReply.isPending}
             isDisabled={!isOnline}
             onPress={() => replyWithProduct(product)}
-            className="flex-auto"
+            className="grow px-2"
           />
         )}
         <Button
@@ -84,7 +79,7 @@ export function ReplyActions({ entry, onWrite }: ReplyActionsProps): ReactElemen
           isCompact
           isDisabled={!isOnline}
           onPress={onWrite}
-          className="flex-auto"
+          className="grow px-2"
         />
       </View>
       {!isOnline && <OfflineHint />}

@@ -1,5 +1,4 @@
 import { useRouter } from 'expo-router';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -23,9 +22,9 @@ export function SendRequirementFooter({ storeId }: { storeId: string }): ReactEl
       {!isOnline && <OfflineHint />}
       <Button
         label={t('requirements.sendToStore')}
-        icon={MessageCircle}
         isDisabled={!isOnline}
         onPress={() => router.push({ pathname: '/request/new', params: { storeId } })}
+        className="px-2"
       />
     </ScreenFooter>
   );

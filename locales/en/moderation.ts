@@ -31,7 +31,7 @@ export const moderation = {
     },
     message: 'You won’t see it again. Whoever posted it isn’t told who reported it.',
     send: 'Send report',
-    sent: 'Thanks. A moderator will review it.',
+    sent: 'Thanks. We’ll review it.',
     doneTitle: 'You *reported* this',
     storeDoneTitle: 'You *reported* this store',
     doneMessage: 'It’s hidden from you, and our moderators have your report.',

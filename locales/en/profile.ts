@@ -2,7 +2,7 @@ export const profile = {
   billCodeLabel: 'Bill code {{characters}}',
   billCodeHint: 'Show this bill code at the counter',
   editName: 'Edit name',
-  nameHint: 'Stores see this name when they send you a bill.',
+  nameHint: 'Stores see your first name when they send you a bill.',
   location: 'Location',
   deviceLocation: 'Current location',
   appearance: 'Appearance',

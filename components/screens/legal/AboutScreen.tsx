@@ -5,6 +5,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
@@ -29,12 +30,7 @@ export function AboutScreen(): ReactElement {
       <ScreenHeader title={t('legal.about.title')} />
       <ScrollBody>
         <ListGroup>
-          <ListRow
-            label={t('legal.contactSupport')}
-            icon={Mail}
-            value={email}
-            onPress={composeEmail}
-          />
+          <ListRow label={t('legal.contactSupport')} icon={Mail} onPress={composeEmail} />
         </ListGroup>
         <ListGroup>
           {DOCUMENTS.map(({ name, icon }) => (
@@ -46,9 +42,14 @@ export function AboutScreen(): ReactElement {
             />
           ))}
         </ListGroup>
-        <Text variant="caption" tone="muted" className="mt-2 text-center">
-          {t('legal.version', { version: appVersion })}
-        </Text>
+        <View className="mt-2 gap-1">
+          <Text selectable variant="caption" tone="muted" className="text-center">
+            {email}
+          </Text>
+          <Text variant="caption" tone="muted" className="text-center">
+            {t('legal.version', { version: appVersion })}
+          </Text>
+        </View>
       </ScrollBody>
     </Screen>
   );

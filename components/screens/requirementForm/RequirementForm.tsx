@@ -66,7 +66,7 @@ export function RequirementForm({ initialValues }: RequirementFormProps): ReactE
           label={t('requirements.form.text')}
           placeholder={t('requirements.form.textPlaceholder')}
           hint={t('requirements.form.textHint', {
-            length: text.length,
+            length: [...text].length,
             maxLength: REQUIREMENT_TEXT_MAX_LENGTH,
           })}
           multiline

@@ -17,7 +17,7 @@ const scenarios: Scenarios = {
     await page.getByRole('button', { name: 'Cancel' }).click();
 
     await page.getByRole('button', { name: 'Edit name' }).click();
-    await waitForText('Stores see this name');
+    await waitForText('Stores see your first name');
     await captureScreen('edit-name');
   },
 };
