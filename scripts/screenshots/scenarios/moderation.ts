@@ -101,24 +101,14 @@ const scenarios: Scenarios = {
     await captureScreen('blocked-list');
   },
 
-  async replyAndBill({ page, firestore, openApp, navigateTo, waitForText, captureScreen }) {
-    await openApp('/request/headphones', 'shopper');
-    await waitForText('Sound Alley');
-    await captureScreen('reply-button');
-
+  async billMenu({ page, firestore, openApp, waitForText, captureScreen }) {
     const bills = firestore.collection('bills').where('userId', '==', TEST_LOGINS.shopper.id);
     const { docs } = await bills.limit(1).get();
-    await navigateTo(`/bill/${docs[0]?.id}`);
+    await openApp(`/bill/${docs[0]?.id}`, 'shopper');
     await waitForText('View store');
     await pressButton(page, 'More options');
     await waitForText('Report this store');
     await captureScreen('bill-menu');
-  },
-
-  async inbox({ openApp, waitForText, captureScreen }) {
-    await openApp('/owner/inbox', 'owner');
-    await waitForText('Eggless chocolate cake');
-    await captureScreen('inbox-button');
   },
 };
 
