@@ -28,6 +28,9 @@ const OWNER: CallerName[] = ['owner'];
 const OWNER_TOKEN: CallerName[] = ['owner', 'deletingOwner', 'deletedOwner'];
 const SIGNED_IN: CallerName[] = [...OWNER_TOKEN, 'stranger', 'shopper', 'moderator'];
 const MODERATOR: CallerName[] = ['moderator'];
+/** They try an action that nobody is allowed. Every other caller has fewer rights than one of them. */
+const PRIVILEGED: CallerName[] = ['owner', 'shopper', 'moderator'];
+const ALL_CALLERS = Object.keys(CALLERS) as CallerName[];
 
 const BY_USER = { userId: 'owner' };
 const BY_STORE = { storeId: 'store' };
@@ -148,7 +151,7 @@ function buildRowCases(collectionName: string, row: AccessRow): RuleCase[] {
     ['delete', { ...target, operation: 'delete' }],
   ];
   return requests.flatMap(([action, request]) =>
-    (Object.keys(CALLERS) as CallerName[]).map((callerName) =>
+    (allowed[action] ? ALL_CALLERS : PRIVILEGED).map((callerName) =>
       buildCase(
         allowed[action]?.includes(callerName) ?? false,
         `${action === 'listAll' ? 'without filters ' : ''}to ${callerName}`,

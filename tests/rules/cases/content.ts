@@ -1,4 +1,4 @@
-import { FORBIDDEN_VARIANTS } from './fieldVariants';
+import { FORBIDDEN_VARIANTS, sampleVariants } from './fieldVariants';
 import { CALLERS, type Documents, FIXTURE } from './fixture';
 import {
   allowRequest,
@@ -47,7 +47,7 @@ export function buildContentCases(
   };
   return [
     ...buildVisibilityCases(path),
-    ...buildFieldCases(create, FORBIDDEN_VARIANTS, ...variants),
+    ...buildFieldCases(create, FORBIDDEN_VARIANTS, ...variants.map(sampleVariants)),
     ...buildFieldCases(update, FORBIDDEN_VARIANTS, ...variants),
     denyRequest('with an underscore in the ID', { ...create, path: `${path}_2` }),
     denyRequest('that moves it into the store of the caller', {

@@ -5,15 +5,28 @@ import {
   userSchema,
 } from '@/domain/users/user';
 
-import { buildCoordinateVariants, buildTextVariants, buildVariants } from './fieldVariants';
+import {
+  buildCoordinateVariants,
+  buildSchemaVariants,
+  buildTextVariants,
+  buildVariants,
+} from './fieldVariants';
 import { buildFieldCases } from './ruleCase';
+
+/** One code point each, of 1, 3 and 4 bytes in UTF-8. The last takes two UTF-16 units. */
+const CHARACTERS = ['a', 'क', '🍰'];
+const TEXT_VALUES = [
+  ...['', '🍰', 'a\nb', ' a ', ' \n', '\u00a0\u3000\ufeff', 42, ['a']],
+  ...CHARACTERS.flatMap((character) => [
+    character.repeat(DISPLAY_NAME_MAX_LENGTH),
+    character.repeat(DISPLAY_NAME_MAX_LENGTH + 1),
+  ]),
+];
 
 export const USER_CASES = buildFieldCases(
   { operation: 'update', path: 'users/owner' },
-  ...buildTextVariants(userSchema, {
-    displayName: DISPLAY_NAME_MAX_LENGTH,
-    homeLabel: LOCATION_LABEL_MAX_LENGTH,
-  }),
+  buildSchemaVariants(userSchema, 'displayName', TEXT_VALUES),
+  ...buildTextVariants(userSchema, { homeLabel: LOCATION_LABEL_MAX_LENGTH }),
   buildCoordinateVariants('homeLat', 90),
   buildCoordinateVariants('homeLng', 180),
   buildVariants('locationMode', [null, 'device', 'manual'], ['satellite']),
