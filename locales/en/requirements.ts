@@ -23,7 +23,7 @@ export const requirements = {
     title: 'Your *requests*',
     emptyTitle: 'No requests *yet*',
     emptyMessage: 'Say what you’re looking for, and the stores around you answer with prices.',
-    withinRadius: '{{category}} within {{radiusKm}} km',
+    withinRadius: '{{category}} · {{radiusKm}} km',
   },
   form: {
     title: 'New requirement',
