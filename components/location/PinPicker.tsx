@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import type { Coordinates } from '@/domain/geo/coordinates';
 import type { Locality } from '@/domain/localities/locality';
 import { LOCALITY_QUERY_MAX_LENGTH, searchLocalities } from '@/domain/localities/searchLocalities';
@@ -65,6 +66,7 @@ export function PinPicker({
   const label = (pin.point === initialPoint ? initialLabel : null) ?? locality?.name ?? null;
   const locateError = locateDevice.isIdle ? initialError : locateDevice.error;
   const isSearching = searchText.trim() !== '';
+  useAnnouncement(label ?? undefined);
 
   function selectLocality(selected: Locality | undefined): void {
     if (!selected) return;
@@ -108,7 +110,7 @@ export function PinPicker({
             />
           </PinMap>
           <ScreenFooter>
-            <View aria-live="polite">
+            <View>
               <Text variant="heading" numberOfLines={1}>
                 {label ?? t('location.pinnedLocation')}
               </Text>
