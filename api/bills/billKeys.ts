@@ -1,8 +1,6 @@
 import type { SpendingPeriod } from '@/domain/bills/spendingReport';
 import type { BillFilter } from '@/domain/bills/summaries';
 
-import type { PageCursor } from '../core/paging';
-
 /** A shopper's or a store's bills. */
 export interface BillScope {
   party: 'userId' | 'storeId';
@@ -14,8 +12,7 @@ export const billKeys = {
   allNewest: ['bills', 'newest'] as const,
   allOlder: ['bills', 'older'] as const,
   newest: (scope: BillScope) => [...billKeys.allNewest, scope] as const,
-  older: (scope: BillScope, cursor: PageCursor | null) =>
-    [...billKeys.allOlder, scope, cursor] as const,
+  older: (scope: BillScope, maxCount: number) => [...billKeys.allOlder, scope, maxCount] as const,
   detail: (billId: string) => ['bills', 'detail', billId] as const,
   recentSummaries: (userId: string) => ['bills', 'recentSummaries', userId] as const,
   monthSummary: (userId: string, monthKey: string) => ['bills', 'month', userId, monthKey] as const,

@@ -12,7 +12,7 @@ import * as z from 'zod';
 
 import { fetchPage, type Page, type PageCursor } from '@/api/core/paging';
 import { PERSISTED_QUERY_OPTIONS } from '@/api/core/queryPersistence';
-import { type LiveQueryOptions, watchDocuments } from '@/api/core/subscriptions';
+import { type LiveQueryOptions, type Subscribe, watchDocuments } from '@/api/core/subscriptions';
 import { watchPrivateDocument } from '@/api/core/watchPrivateDocument';
 import { type Bill, billSchema } from '@/domain/bills/bill';
 import { parseDocuments } from '@/domain/documents/conversion';
@@ -20,7 +20,7 @@ import type { Backend } from '@/services/backend/types';
 
 import { billKeys, type BillScope } from './billKeys';
 
-const BILL_PAGE_SIZE = 30;
+export const BILL_PAGE_SIZE = 30;
 const EXPORT_PAGE_SIZE = 500;
 
 /** Admits a malformed bill too, which still counts towards a full page. */
@@ -34,49 +34,64 @@ function createScopeQuery(backend: Backend, { party, partyId, filter }: BillScop
   );
 }
 
-function convertToPage(listedBills: z.infer<typeof listedBillSchema>[]): Page<Bill> {
+function convertToPage(
+  listedBills: z.infer<typeof listedBillSchema>[],
+  maxCount: number,
+): Page<Bill> {
   const snapshots = listedBills.map((bill) => ({ id: bill.id, data: () => bill }));
   const items = parseDocuments(snapshots, billSchema);
-  const lastBill = listedBills[BILL_PAGE_SIZE - 1];
+  const lastBill = listedBills[maxCount - 1];
   if (!lastBill) return { items, nextCursor: null };
   const { seconds, nanoseconds } = Timestamp.fromMillis(lastBill.issuedAt);
   return { items, nextCursor: { seconds, nanoseconds, id: lastBill.id } };
 }
 
-/** The first page, live. It is the only page that is persisted, which bounds the cache. */
+function watchBills(backend: Backend, scope: BillScope, maxCount: number): Subscribe<Page<Bill>> {
+  const billsQuery = query(
+    createScopeQuery(backend, scope),
+    orderBy('issuedAt', 'desc'),
+    orderBy(documentId(), 'desc'),
+    limit(maxCount),
+  );
+  const subscribe = watchDocuments(backend, billsQuery, listedBillSchema);
+  return (onData, onError) => subscribe((bills) => onData(convertToPage(bills, maxCount)), onError);
+}
+
+/** The first page. It is the only page that is persisted, which bounds the cache. */
 export function getNewestBillsQuery(
   backend: Backend,
   scope: BillScope,
 ): LiveQueryOptions<Page<Bill>> {
-  const firstPageQuery = query(
-    createScopeQuery(backend, scope),
-    orderBy('issuedAt', 'desc'),
-    orderBy(documentId(), 'desc'),
-    limit(BILL_PAGE_SIZE),
-  );
-  const subscribe = watchDocuments(backend, firstPageQuery, listedBillSchema);
   return {
     ...(scope.filter === null && PERSISTED_QUERY_OPTIONS),
     queryKey: billKeys.newest(scope),
-    subscribe: (onData, onError) => subscribe((bills) => onData(convertToPage(bills)), onError),
+    subscribe: watchBills(backend, scope, BILL_PAGE_SIZE),
   };
 }
 
-export function fetchBillPage(
+/** The first page and the older bills after it, `maxCount` in all. */
+export function getOlderBillsQuery(
   backend: Backend,
   scope: BillScope,
-  cursor: PageCursor | null,
-  pageSize = BILL_PAGE_SIZE,
-): Promise<Page<Bill>> {
-  const request = { schema: billSchema, orderField: 'issuedAt', cursor, pageSize } as const;
-  return fetchPage(backend, createScopeQuery(backend, scope), request);
+  maxCount: number,
+): LiveQueryOptions<Page<Bill>> {
+  return {
+    queryKey: billKeys.older(scope, maxCount),
+    subscribe: watchBills(backend, scope, maxCount),
+  };
 }
 
 export async function fetchAllBills(backend: Backend, scope: BillScope): Promise<Bill[]> {
+  const scopeQuery = createScopeQuery(backend, scope);
   const bills: Bill[] = [];
   let cursor: PageCursor | null = null;
   do {
-    const page = await fetchBillPage(backend, scope, cursor, EXPORT_PAGE_SIZE);
+    const page: Page<Bill> = await fetchPage(backend, scopeQuery, {
+      schema: billSchema,
+      orderField: 'issuedAt',
+      pageSize: EXPORT_PAGE_SIZE,
+      cursor,
+    });
     bills.push(...page.items);
     cursor = page.nextCursor;
   } while (cursor);

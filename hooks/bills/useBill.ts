@@ -1,5 +1,4 @@
 import {
-  type InfiniteData,
   type QueryClient,
   useMutation,
   type UseMutationResult,
@@ -18,14 +17,9 @@ import { useBackend } from '@/hooks/useServices';
 type BillQuery = Pick<UseQueryResult<Bill | null>, 'data' | 'error' | 'isFetching' | 'refetch'>;
 
 function findListedBill(queryClient: QueryClient, billId: string): Bill | undefined {
-  const firstPages = queryClient
-    .getQueriesData<Page<Bill>>({ queryKey: billKeys.allNewest })
-    .flatMap(([, page]) => page ?? []);
-  const olderPages = queryClient
-    .getQueriesData<InfiniteData<Page<Bill>>>({ queryKey: billKeys.allOlder })
-    .flatMap(([, data]) => data?.pages ?? []);
-  return [...firstPages, ...olderPages]
-    .flatMap((page) => page.items)
+  return [billKeys.allNewest, billKeys.allOlder]
+    .flatMap((queryKey) => queryClient.getQueriesData<Page<Bill>>({ queryKey }))
+    .flatMap(([, page]) => page?.items ?? [])
     .find((bill) => bill.id === billId);
 }
 
@@ -42,10 +36,7 @@ export function useVoidBill(billId: string): UseMutationResult<Bill, Error, void
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: () => voidBill(backend, billId),
-    onSuccess(bill) {
-      queryClient.setQueryData(billKeys.detail(billId), bill);
-      void queryClient.invalidateQueries({ queryKey: billKeys.allOlder });
-    },
+    onSuccess: (bill) => queryClient.setQueryData(billKeys.detail(billId), bill),
   });
 }
 
@@ -55,12 +46,5 @@ export function useRejectBill(
   onRejected: () => void,
 ): UseMutationResult<null, Error, void> {
   const backend = useBackend();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: () => rejectBill(backend, billId),
-    onSuccess() {
-      void queryClient.invalidateQueries({ queryKey: billKeys.allOlder });
-      onRejected();
-    },
-  });
+  return useMutation({ mutationFn: () => rejectBill(backend, billId), onSuccess: onRejected });
 }

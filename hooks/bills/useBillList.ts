@@ -1,9 +1,10 @@
-import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { type UseInfiniteQueryResult, useQueryClient } from '@tanstack/react-query';
+import { useMemo, useState } from 'react';
 
 import { billKeys, type BillScope } from '@/api/bills/billKeys';
-import { fetchBillPage, getNewestBillsQuery } from '@/api/bills/bills';
-import { PAGING_OPTIONS } from '@/api/core/paging';
+import { BILL_PAGE_SIZE, getNewestBillsQuery, getOlderBillsQuery } from '@/api/bills/bills';
+import type { Page } from '@/api/core/paging';
+import type { Bill } from '@/domain/bills/bill';
 import { type BillListRow, groupBillsIntoRows } from '@/domain/bills/billRows';
 import { matchesFilter } from '@/domain/bills/summaries';
 import { useIsOnline } from '@/hooks/core/useIsOnline';
@@ -29,39 +30,50 @@ interface BillList extends PagingStatus {
   fetchNextPage: () => Promise<unknown>;
 }
 
-/** A live first page, followed by the older pages that the user has scrolled to. */
+/**
+ * A live list. Each further page doubles the limit of a second listener, so a new bill keeps the
+ * loaded ones in the list, while the first listener keeps the persisted page current.
+ */
 export function useBillList({ party, partyId, filter }: BillScope): BillList {
   const backend = useBackend();
+  const queryClient = useQueryClient();
   // Only the unfiltered list is persisted, so offline the filter applies to that.
   const scope = { party, partyId, filter: useIsOnline() ? filter : null };
+  const [paging, setPaging] = useState({ filter: scope.filter, maxCount: BILL_PAGE_SIZE });
+  const maxCount = paging.filter === scope.filter ? paging.maxCount : BILL_PAGE_SIZE;
+  const hasOlderPages = maxCount > BILL_PAGE_SIZE;
+
   const newest = useLiveQuery(getNewestBillsQuery(backend, scope));
-  const firstCursor = newest.data?.nextCursor ?? null;
-  const older = useInfiniteQuery({
-    ...PAGING_OPTIONS,
-    initialPageParam: firstCursor,
-    queryKey: billKeys.older(scope, firstCursor),
-    queryFn: ({ pageParam }) => fetchBillPage(backend, scope, pageParam),
-    // `fetchNextPage` makes the first request.
-    enabled: (query) => query.state.data !== undefined,
+  const older = useLiveQuery({
+    ...getOlderBillsQuery(backend, scope, maxCount),
+    enabled: hasOlderPages,
   });
+  const query = hasOlderPages ? older : newest;
+  const isNextPagePending = hasOlderPages && !older.data;
+  const page =
+    query.data ??
+    queryClient.getQueryData<Page<Bill>>(billKeys.older(scope, maxCount / 2)) ??
+    newest.data;
 
   const rows = useMemo(() => {
-    if (!newest.data) return undefined;
-    const bills = [newest.data, ...(older.data?.pages ?? [])]
-      .flatMap((page) => page.items)
-      .filter((bill) => matchesFilter(bill, filter));
-    return groupBillsIntoRows(bills, party === 'userId' ? 'monthKey' : 'dayKey');
-  }, [newest.data, older.data, filter, party]);
+    const bills = page?.items.filter((bill) => matchesFilter(bill, filter));
+    return bills && groupBillsIntoRows(bills, party === 'userId' ? 'monthKey' : 'dayKey');
+  }, [page, filter, party]);
+
+  async function fetchNextPage(): Promise<void> {
+    if (isNextPagePending) await older.refetch();
+    else setPaging({ filter: scope.filter, maxCount: maxCount * 2 });
+  }
 
   return {
     rows,
     dataUpdatedAt: newest.dataUpdatedAt,
-    error: newest.error ?? older.error,
-    isFetching: newest.isFetching || older.isFetching,
-    hasNextPage: older.data ? older.hasNextPage : firstCursor !== null,
-    isFetchingNextPage: older.isFetchingNextPage,
-    isFetchNextPageError: older.isFetchNextPageError,
-    fetchNextPage: older.fetchNextPage,
-    refetch: () => Promise.all([newest.refetch(), older.data && older.refetch()]),
+    error: query.error,
+    isFetching: query.isFetching,
+    hasNextPage: Boolean(query.data?.nextCursor),
+    isFetchingNextPage: isNextPagePending && older.isFetching,
+    isFetchNextPageError: isNextPagePending && older.isError,
+    fetchNextPage,
+    refetch: query.refetch,
   };
 }
