@@ -1,19 +1,15 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { mergeClassNames } from '@/components/ui/mergeClassNames';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import type { MonthSpending } from '@/domain/bills/spendingReport';
-import { formatMoney, joinDetails } from '@/locales/format';
 import { formatMonthKey } from '@/locales/formatBills';
 
 import type { ChartSegment } from './useChartSegments';
 
 interface MonthBarProps {
   month: MonthSpending;
-  currency: string;
   segments: ChartSegment[];
   /** From 0 to 1, of the highest bar. */
   heightFraction: number;
@@ -23,22 +19,16 @@ interface MonthBarProps {
   onPress: () => void;
 }
 
-/** One month's stacked bar. The whole column is the touch target, and its label lists the stack. */
+/** One month's stacked bar. The columns adjoin, so a tap anywhere on the chart reaches one. */
 export function MonthBar(props: MonthBarProps): ReactElement {
-  const { month, currency, segments, heightFraction, isNarrow, isSelected, isDimmed } = props;
-  const { t } = useTranslation();
-  const accessibilityLabel = joinDetails(
-    `${formatMonthKey(month.monthKey)}: ${formatMoney(month.total, currency)}`,
-    ...segments.map(({ label, total }) => `${label} ${formatMoney(total, currency)}`),
-  );
-
+  const { month, segments, heightFraction, isNarrow, isSelected, isDimmed, onPress } = props;
   return (
-    <Touchable
-      label={accessibilityLabel}
-      accessibilityHint={t('bills.chart.barHint')}
-      aria-selected={isSelected}
-      onPress={() => props.onPress()}
-      className="flex-1 items-center gap-1.5"
+    <Pressable
+      aria-hidden
+      accessible={false}
+      focusable={false}
+      onPress={onPress}
+      className="flex-1 items-center gap-1.5 active:opacity-60"
     >
       <View className="h-24 w-2/3 max-w-9 justify-end">
         <View
@@ -61,6 +51,6 @@ export function MonthBar(props: MonthBarProps): ReactElement {
       >
         {formatMonthKey(month.monthKey, { month: isNarrow ? 'narrow' : 'short' })}
       </Text>
-    </Touchable>
+    </Pressable>
   );
 }

@@ -1,17 +1,20 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { type AccessibilityActionEvent, View } from 'react-native';
 
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import type { CurrencySpending, MonthSpending } from '@/domain/bills/spendingReport';
-import { formatMoney } from '@/locales/format';
+import { formatMoney, joinDetails } from '@/locales/format';
+import { formatMonthKey } from '@/locales/formatBills';
 
 import { MonthBar } from './MonthBar';
+import { MonthStepper } from './MonthStepper';
 import { type Breakdown, type ChartSegment, useChartSegments } from './useChartSegments';
 
 const BREAKDOWNS: Breakdown[] = ['byCategory', 'byStore'];
 const MAX_WIDE_BAR_COUNT = 6;
+const SLIDER_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** The chart's text alternative: every segment with its amount. */
 function Legend({
@@ -53,6 +56,7 @@ interface SpendingChartProps {
   onSelectMonth: (monthKey: string | null) => void;
 }
 
+/** For a screen reader the bars are one slider, whose last position is the whole period. */
 export function SpendingChart({
   spending,
   storeNames,
@@ -64,15 +68,36 @@ export function SpendingChart({
   const getSegments = useChartSegments(spending, breakdown, storeNames);
   const { byMonth, currency } = spending;
   const highestTotal = Math.max(...byMonth.map((month) => month.total));
+  const monthKeys = byMonth.map((month) => month.monthKey);
+  const selectedSpending = selectedMonth ?? spending;
+  const segments = getSegments(selectedSpending);
+  const valueText = joinDetails(
+    selectedMonth ? formatMonthKey(selectedMonth.monthKey) : t('bills.chart.allMonths'),
+    formatMoney(selectedSpending.total, currency),
+    ...segments.map(({ label, total }) => `${label} ${formatMoney(total, currency)}`),
+  );
+
+  function moveSelection({ nativeEvent: { actionName } }: AccessibilityActionEvent): void {
+    const index = selectedMonth ? byMonth.indexOf(selectedMonth) : byMonth.length;
+    const nextIndex = Math.max(0, index + (actionName === 'increment' ? 1 : -1));
+    onSelectMonth(monthKeys[nextIndex] ?? null);
+  }
 
   return (
     <>
-      <View className="flex-row">
+      <View
+        accessible
+        accessibilityRole="adjustable"
+        aria-label={t('bills.chart.label')}
+        aria-valuetext={valueText}
+        accessibilityActions={SLIDER_ACTIONS}
+        onAccessibilityAction={moveSelection}
+        className="flex-row"
+      >
         {byMonth.map((month) => (
           <MonthBar
             key={month.monthKey}
             month={month}
-            currency={currency}
             segments={getSegments(month)}
             heightFraction={highestTotal === 0 ? 0 : month.total / highestTotal}
             isNarrow={byMonth.length > MAX_WIDE_BAR_COUNT}
@@ -82,7 +107,14 @@ export function SpendingChart({
           />
         ))}
       </View>
-      <Legend segments={getSegments(selectedMonth ?? spending)} currency={currency} />
+      {selectedMonth && (
+        <MonthStepper
+          monthKeys={monthKeys}
+          selectedMonthKey={selectedMonth.monthKey}
+          onSelectMonth={onSelectMonth}
+        />
+      )}
+      <Legend segments={segments} currency={currency} />
       <SegmentedControl
         options={BREAKDOWNS.map((value) => ({ value, label: t(`bills.chart.${value}`) }))}
         value={breakdown}
