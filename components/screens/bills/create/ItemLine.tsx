@@ -44,7 +44,10 @@ export function ItemLine({
           {name}
         </Text>
         <Text variant="caption" tone="muted" isNumeric>
-          {priceText}
+          <Text variant="captionStrong" isNumeric>
+            {amount}
+          </Text>
+          {qty !== 1 && ` · ${priceText}`}
         </Text>
       </Touchable>
       <View className="flex-row items-center rounded-full bg-subtle">
@@ -57,7 +60,7 @@ export function ItemLine({
         <Touchable
           label={t('bills.create.quantityOf', { name, quantity })}
           onPress={onEdit}
-          className="min-h-touch min-w-5 items-center justify-center"
+          className="min-h-touch min-w-touch items-center justify-center"
         >
           <Text variant="bodyStrong" isNumeric>
             {quantity}
@@ -70,9 +73,6 @@ export function ItemLine({
           onPress={() => onChangeQuantity(1)}
         />
       </View>
-      <Text variant="bodyStrong" isNumeric className="min-w-14 text-right">
-        {amount}
-      </Text>
     </View>
   );
 }
