@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 import { renderReceiptHtml } from '@/domain/bills/receipt';
 import { buildBill, buildSpendingSummary } from '@/tests/support/builders/bill';
 
-import { formatEntryTotals, formatReceipt } from './formatBills';
+import { formatDayKey, formatEntryTotals, formatReceipt } from './formatBills';
 import { formatBillsCsv } from './formatBillsCsv';
 import { formatInsightText } from './formatInsights';
 
@@ -38,6 +38,20 @@ describe('a receipt', () => {
 
     expect(html).not.toContain('<b>');
     expect(html.split('&#60;b&#62;Tea&#60;/b&#62;')).toHaveLength(5);
+  });
+});
+
+describe('a time zone that the device lacks', () => {
+  const timeZone = 'Mars/Olympus';
+
+  it('leaves the receipt its date of issue', () => {
+    const { details } = formatReceipt(buildBill({ timeZone, dayKey: '2026-02-01' }));
+
+    expect(details).toContainEqual({ label: 'Date', value: expect.stringMatching(/^1 Feb 2026/) });
+  });
+
+  it('leaves a list row its date', () => {
+    expect(formatDayKey('2026-02-01', timeZone, Date.parse('2026-03-01'))).toBe('1 Feb');
   });
 });
 

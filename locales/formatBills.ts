@@ -3,6 +3,7 @@ import { getDayKey } from '@/domain/bills/calendarKeys';
 import type { Receipt, ReceiptRow } from '@/domain/bills/receipt';
 import { sumEntriesBy, type SummaryEntry } from '@/domain/bills/summaries';
 import { type BillTotals, calculateBillTotals, calculateLineAmount } from '@/domain/bills/totals';
+import { getSupportedTimeZone } from '@/domain/stores/region';
 import { DAY_MS } from '@/domain/time/durations';
 
 import { formatDate, formatMoney, formatNumber, joinDetails } from './format';
@@ -24,15 +25,17 @@ export function formatDayKey(
   now: number,
   options: Intl.DateTimeFormatOptions = { day: 'numeric', month: 'short' },
 ): string {
-  const ageMs = Date.parse(getDayKey(new Date(now), timeZone)) - Date.parse(dayKey);
+  const todayKey = getDayKey(new Date(now), getSupportedTimeZone(timeZone));
+  const ageMs = Date.parse(todayKey) - Date.parse(dayKey);
   if (ageMs === 0) return i18n.t('bills.today');
   if (ageMs === DAY_MS) return i18n.t('bills.yesterday');
   return formatDate(Date.parse(dayKey), { ...options, ...KEY_DATE_OPTIONS });
 }
 
 /** A bill shows the store's time, which agrees with the day and month that it is filed under. */
-export function formatBillTime({ issuedAt, timeZone }: Bill): string {
-  return formatDate(issuedAt, { hour: 'numeric', minute: '2-digit', timeZone });
+export function formatBillTime(bill: Bill): string {
+  const timeZone = getSupportedTimeZone(bill.timeZone);
+  return formatDate(bill.issuedAt, { hour: 'numeric', minute: '2-digit', timeZone });
 }
 
 export function formatQuantity(qty: number): string {
@@ -74,9 +77,9 @@ export function formatTotalRows(
 }
 
 export function formatReceipt(bill: Bill): Receipt {
-  const { currency, number, timeZone, shopperFirstName } = bill;
-  const dateOptions = { day: 'numeric', month: 'short', year: 'numeric', timeZone } as const;
-  const dateTime = `${formatDate(bill.issuedAt, dateOptions)}, ${formatBillTime(bill)}`;
+  const { currency, number, shopperFirstName } = bill;
+  const dateOptions = { day: 'numeric', month: 'short', year: 'numeric', timeZone: 'UTC' } as const;
+  const dateTime = `${formatDate(Date.parse(bill.dayKey), dateOptions)}, ${formatBillTime(bill)}`;
   return {
     title: i18n.t('bills.numberedBill', { number }),
     storeName: bill.storeName,

@@ -25,3 +25,16 @@ export function isValidTimeZone(timeZone: string): boolean {
     return false;
   }
 }
+
+/** Constructing a formatter is slow on Hermes, and a list checks the same zone in every row. */
+const validityByTimeZone = new Map<string, boolean>();
+
+/**
+ * Returns `timeZone`, or `undefined`, which `Intl` reads as the device's zone, if the device lacks
+ * it. An older phone has no `Europe/Kyiv`, and `Intl` throws for an unknown name.
+ */
+export function getSupportedTimeZone(timeZone: string): string | undefined {
+  const isValid = validityByTimeZone.get(timeZone) ?? isValidTimeZone(timeZone);
+  validityByTimeZone.set(timeZone, isValid);
+  return isValid ? timeZone : undefined;
+}
