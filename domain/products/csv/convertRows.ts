@@ -33,7 +33,7 @@ export interface CsvError {
 
 type Variant = Pick<CsvProduct, 'price' | 'availability'>;
 
-/** What people write for "no value". Square writes `variable` for a price set at the till. */
+/** What people write for "no value". Square writes `variable` for a price entered at each sale. */
 const NO_VALUE_PATTERN = /^(|[-–—]|n\/?a|null|none|variable|(price )?on request)$/i;
 const TOTAL_ROW_PATTERN = /^(grand |sub ?)?totals?:?$/i;
 

@@ -50,7 +50,9 @@ const WOOCOMMERCE: CsvFormat = {
   // An imported price would not follow a sale's dates, so only an undated sale applies.
   getPriceText: (cells) =>
     cells.saleStart || cells.saleEnd ? (cells.price ?? '') : SPREADSHEET.getPriceText(cells),
-  isUnpublished: ({ published = '' }) => /^(0|-1|false)$/i.test(published),
+  // Only 1 is published: 0 is private, -1 a draft, and a spreadsheet may reformat each of them.
+  isUnpublished: ({ published = '' }) =>
+    !/^(|true|yes)$/i.test(published) && Number(published.replace(',', '.')) !== 1,
 };
 
 const SQUARE: CsvFormat = {
@@ -74,7 +76,9 @@ export function detectFormat(columns: ColumnIndexes): CsvFormat {
 export function attachVariations(groups: RowGroup[], variations: Row[]): RowGroup[] {
   const groupsByReference = new Map<string | undefined, RowGroup>();
   for (const group of groups) {
-    groupsByReference.set(group[0].cells.sku, group).set(`id:${group[0].cells.sourceId}`, group);
+    const { sku, sourceId } = group[0].cells;
+    // A spreadsheet may have reformatted the ID 11 as 11.0.
+    groupsByReference.set(sku, group).set(`id:${Number(sourceId)}`, group);
   }
   const allGroups = [...groups];
   for (const row of variations) {

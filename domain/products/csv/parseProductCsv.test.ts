@@ -44,6 +44,10 @@ describe('an owner’s spreadsheet', () => {
     ]);
   });
 
+  it.each(['-3', '−3', '(3)', '(-)3', '3-'])('reads the quantity %s as out of stock', (text) => {
+    expect(listProducts(`Name,Stock\nTea,${text}`)).toEqual([['Tea', null, 'out', '']]);
+  });
+
   it('keeps markup as text', () => {
     expect(listProducts('Name,Description\n<b>Tea</b>,1 <2> 3')).toEqual([
       ['<b>Tea</b>', null, null, '1 <2> 3'],
@@ -90,6 +94,23 @@ describe('a shop system’s export', () => {
       ['Salt & pepper set', 22, 'out', 'Olive wood'],
       ['Teapot', 35, 'in_stock', ''],
     ]);
+  });
+
+  it.each([
+    ['1.0', 1],
+    ['TRUE', 1],
+    ['0.0', 0],
+    ['-1.0', 0],
+    ['−1', 0],
+    ['(1)', 0],
+  ])('reads WooCommerce’s Published value %s as %d products', (published, productCount) => {
+    expect(listProducts(`Type,Name,Published\nsimple,Mug,${published}`)).toHaveLength(productCount);
+  });
+
+  it('merges a WooCommerce variation into a parent whose ID has decimals', () => {
+    const text = 'ID,Type,Name,Price,Parent\n11.0,variable,Mug,,\n12.0,variation,Large,14,id:11';
+
+    expect(listProducts(text)).toEqual([['Mug', 14, null, '']]);
   });
 
   it('merges Square’s variations and reads a variable price as none', () => {

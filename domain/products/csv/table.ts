@@ -31,10 +31,10 @@ function countColumns({ columns }: Header): number {
 
 /** Finds the delimiter and the row that yield the most known columns. One must be the title. */
 export function findHeader(text: string): Header | null {
-  const beginning = text.slice(0, HEADER_SEARCH_LENGTH);
+  const textPrefix = text.slice(0, HEADER_SEARCH_LENGTH);
   const candidates = DELIMITERS.flatMap((delimiter) => {
     const options = { delimiter, newline: '\n' as const, preview: MAX_HEADER_ROW_COUNT };
-    return Papa.parse<string[]>(beginning, options).data.map((cells, index) => ({
+    return Papa.parse<string[]>(textPrefix, options).data.map((cells, index) => ({
       delimiter,
       rowNumber: index + 1,
       cells,
