@@ -13,7 +13,8 @@ import type { SampleStore } from './city/types';
 import { createCover, createIllustration } from './illustrations';
 
 const KM_PER_DEGREE = 111.195;
-const FIRST_PHONE_NUMBER = 918020000100;
+/** Ofcom reserves 020 7946 0000 to 0999 for fiction, so no call connects. India has no such range. */
+const FIRST_PHONE_NUMBER = 442079460100;
 
 interface SampleContext {
   sample: SampleStore;

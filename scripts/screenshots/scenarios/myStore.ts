@@ -10,7 +10,7 @@ const scenarios: Scenarios = {
   async home({ page, openApp, waitForText, captureScreen }) {
     await openApp('/my-store', 'owner');
     await waitForText('View as shopper');
-    await page.getByRole('progressbar', { name: 'Loading' }).first().waitFor({ state: 'hidden' });
+    await waitForText('Reply with this');
     await captureScreen('home');
   },
 
@@ -31,7 +31,7 @@ const scenarios: Scenarios = {
       description: '',
       address: '',
       ...CITY_CENTER,
-      phone: '+918020000199',
+      phone: '+442079460199',
       hours: '',
       currency: 'INR',
       timeZone: 'Asia/Kolkata',

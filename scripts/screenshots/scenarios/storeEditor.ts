@@ -22,7 +22,7 @@ const scenarios: Scenarios = {
     await captureScreen('create-invalid');
 
     await page.getByLabel('Store name', { exact: true }).fill('Morning Loaf');
-    await page.getByLabel('Phone', { exact: true }).fill('080 2000 0198');
+    await page.getByLabel('Phone', { exact: true }).fill('+44 20 7946 0198');
     await pressButton(page, 'Food');
     await pressButton(page, 'Place the pin');
     await waitForText('Use this location');
