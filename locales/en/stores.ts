@@ -94,6 +94,7 @@ export const stores = {
     storeProfile: 'Store profile',
     checklistTitle: 'Get ready *to open*',
     checklistProgress: '{{doneCount}} of {{stepCount}}',
+    stepDone: '{{label}}, done',
     steps: {
       product: 'Add your first product',
       cover: 'Add a cover photo',

@@ -22,10 +22,11 @@ interface Step {
 }
 
 function StepRow({ label, isDone, href }: Step): ReactElement {
+  const { t } = useTranslation();
   const router = useRouter();
   return (
     <Touchable
-      label={label}
+      label={isDone ? t('stores.home.stepDone', { label }) : label}
       disabled={isDone}
       onPress={() => router.push(href)}
       className="min-h-touch flex-row items-center gap-3"
