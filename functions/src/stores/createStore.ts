@@ -1,33 +1,23 @@
-import { convertToDocumentData, parseDocument } from '@/domain/documents/conversion';
-import { RefusalError } from '@/domain/refusal';
-import { buildNewStore, type Store, type StoreDetails, storeSchema } from '@/domain/stores/store';
-import { userSchema } from '@/domain/users/user';
+import { convertToDocumentData } from '@/domain/documents/conversion';
+import { buildNewStore, type Store, type StoreDetails } from '@/domain/stores/store';
 
 import type { UserContext } from '../platform/callable';
+import { readActiveUser } from '../users/readActiveUser';
+import { readStore } from './readStore';
 
 /** Creates the caller's one store, or returns the existing one, so that a retry changes nothing. */
-export function createStore(
-  { firestore, userId, now }: UserContext,
-  details: StoreDetails,
-): Promise<Store> {
-  const userReference = firestore.collection('users').doc(userId);
-  const stores = firestore.collection('stores');
+export function createStore(context: UserContext, details: StoreDetails): Promise<Store> {
+  const { firestore, userId, now } = context;
 
   return firestore.runTransaction(async (transaction) => {
-    // Reading the profile inside the transaction serialises concurrent calls.
-    const user = parseDocument(await transaction.get(userReference), userSchema);
-    if (!user || user.isDeleting) {
-      throw new RefusalError('profile_missing', 'createStore requires an active profile');
-    }
-    if (user.storeId !== null) {
-      const existing = parseDocument(await transaction.get(stores.doc(user.storeId)), storeSchema);
-      if (existing) return existing;
-    }
+    const { storeId } = await readActiveUser(context, transaction);
+    const existingStore = storeId && (await readStore(firestore, transaction, storeId));
+    if (existingStore) return existingStore;
 
-    const reference = stores.doc();
+    const reference = firestore.collection('stores').doc();
     const store = buildNewStore({ ...details, id: reference.id, ownerId: userId, createdAt: now });
     transaction.create(reference, convertToDocumentData(store));
-    transaction.update(userReference, { storeId: store.id });
+    transaction.update(firestore.collection('users').doc(userId), { storeId: store.id });
     return store;
   });
 }
