@@ -1,12 +1,16 @@
+import { FlashList } from '@shopify/flash-list';
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { voidBill } from '@/api/bills/billActions';
 import { codeScannerStandIn } from '@/dev/standIns/codeScannerStandIn';
+import { filesStandIn } from '@/dev/standIns/filesStandIn';
 import { billDraft } from '@/state/billDraft';
 import { getAdminFirestore } from '@/tests/support/adminSdk';
-import { expectMonthTotal, sendBill } from '@/tests/support/billScreens';
+import { expectMonthTotal, sendBill, typeItem, writeTeaBills } from '@/tests/support/billScreens';
 import { buildProduct } from '@/tests/support/builders/product';
 import { writeDocument } from '@/tests/support/documents';
 import { fillField, pressButton } from '@/tests/support/interactions';
+import { setNetworkType } from '@/tests/support/mocks/network';
 import { renderApp } from '@/tests/support/renderApp';
 import {
   createTestStoreOwner,
@@ -14,6 +18,7 @@ import {
   type TestStoreOwner,
   type TestUser,
 } from '@/tests/support/testUsers';
+import { waitUntil } from '@/tests/support/waitUntil';
 
 let owner: TestStoreOwner;
 let shopper: TestUser;
@@ -21,19 +26,6 @@ let shopper: TestUser;
 beforeEach(async () => {
   [owner, shopper] = await Promise.all([createTestStoreOwner(), createTestUser()]);
 });
-
-function fetchShopperBills() {
-  return getAdminFirestore().collection('bills').where('userId', '==', shopper.userId).get();
-}
-
-async function typeItem(name: string, quantity: string, price: string): Promise<void> {
-  await pressButton('New item');
-  await fillField('Item', name);
-  await fillField('Quantity', quantity);
-  await fillField('Price each', price);
-  await pressButton('Add to bill');
-  await screen.findByRole('button', { name: `Edit ${name}` });
-}
 
 describe('8. Bill round trip', () => {
   it('shows a total of 218 in this month’s group after a bill of 2 × 100 with tax 18', async () => {
@@ -44,7 +36,7 @@ describe('8. Bill round trip', () => {
     fireEvent.press(screen.getByRole('radio', { name: 'Amount' }));
     await fillField('Tax amount', '18');
     await pressButton('Send bill · ₹218.00');
-    await screen.findByText('Bill #1 sent');
+    await screen.findByRole('heading', { name: 'Bill #1' });
 
     await renderApp({ signedInAs: shopper, path: '/bills' });
 
@@ -55,10 +47,7 @@ describe('8. Bill round trip', () => {
 
 describe('9. Void bill', () => {
   it('drops the month total by 218 when the bill is voided within 24 h', async () => {
-    await sendBill(owner, shopper, {
-      items: [{ name: 'Sourdough loaf', qty: 1, unitPrice: 240 }],
-      tax: 0,
-    });
+    await sendBill(owner, shopper, { tax: 40 });
     await sendBill(owner, shopper);
     await renderApp({ signedInAs: owner, path: '/owner/bills' });
     await screen.findByText('₹458');
@@ -108,8 +97,8 @@ describe('Create Bill', () => {
     await pressButton('Add Coffee · ₹60');
     await pressButton('Send bill · ₹140.00');
 
-    await screen.findByText('Bill #1 sent');
-    expect((await fetchShopperBills()).docs.map((bill) => bill.get('total'))).toEqual([140]);
+    expect(await screen.findByRole('heading', { name: 'Bill #1' })).toBeOnTheScreen();
+    expect(screen.getByText('1 × ₹60.00')).toBeOnTheScreen();
   });
 
   it('keeps the draft through a refusal and a restart, and clears it once it is sent', async () => {
@@ -124,7 +113,7 @@ describe('Create Bill', () => {
 
     await restartApp('/owner/bills/new');
     await pressButton('Send bill · ₹1.01');
-    await screen.findByText('Bill #1 sent');
+    await screen.findByRole('heading', { name: 'Bill #1' });
 
     await restartApp('/owner/bills/new');
     expect(await screen.findByText('Send bill · ₹0.00')).toBeOnTheScreen();
@@ -140,7 +129,7 @@ describe('Create Bill', () => {
     await screen.findByText(/Bill #1 went through/);
     await pressButton('Send as another bill');
 
-    expect(await screen.findByText('Bill #2 sent')).toBeOnTheScreen();
+    expect(await screen.findByRole('heading', { name: 'Bill #2' })).toBeOnTheScreen();
   });
 
   it('links to the settings when the camera is refused', async () => {
@@ -150,5 +139,97 @@ describe('Create Bill', () => {
     await pressButton('Scan QR code');
 
     expect(await screen.findByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+  });
+});
+
+describe('Bills', () => {
+  it.each(['Fashion', 'Stride'])('filters the list and its total by %s', async (filterName) => {
+    const shoeStoreOwner = await createTestStoreOwner({ name: 'Stride', category: 'fashion' });
+    await sendBill(shoeStoreOwner, shopper, { tax: 0 });
+    await sendBill(owner, shopper);
+    await renderApp({ signedInAs: shopper, path: '/bills' });
+    await expectMonthTotal(owner.store, 418);
+
+    await pressButton('Filter');
+    fireEvent.press(await screen.findByLabelText(filterName));
+
+    await expectMonthTotal(owner.store, 200);
+    expect(screen.queryByRole('button', { name: /^Corner Bakery · ₹218/ })).not.toBeOnTheScreen();
+  });
+
+  it('keeps the older bills that it has loaded when a new bill arrives', async () => {
+    await writeTeaBills(owner, shopper, 31);
+    await renderApp({ signedInAs: shopper, path: '/bills' });
+    await expectMonthTotal(owner.store, 310);
+    const getList = () => screen.UNSAFE_getByType(FlashList).props;
+    const countBillRows = () => getList().data.filter((row: object) => 'bill' in row).length;
+    await waitUntil(() => {
+      getList().onEndReached();
+      expect(countBillRows()).toBe(31);
+    });
+
+    await sendBill(owner, shopper);
+
+    await waitUntil(() => expect(countBillRows()).toBe(32));
+  });
+
+  it('removes a rejected bill from the history', async () => {
+    await sendBill(owner, shopper);
+    await renderApp({ signedInAs: shopper, path: '/bills' });
+
+    await pressButton(/^Corner Bakery · ₹218/);
+    await pressButton('This isn’t my bill');
+    await pressButton('Remove bill');
+
+    expect(
+      await screen.findByText('No bills yet — show your bill code at a participating store'),
+    ).toBeOnTheScreen();
+  });
+
+  it('opens a bill from the list while offline', async () => {
+    await sendBill(owner, shopper);
+    await renderApp({ signedInAs: shopper, path: '/bills' });
+    await expectMonthTotal(owner.store, 218);
+    setNetworkType('NONE');
+
+    await pressButton(/^Corner Bakery · ₹218/);
+
+    expect(await screen.findByText('2 × ₹100.00')).toBeOnTheScreen();
+  });
+
+  it('exports the bills as CSV', async () => {
+    await sendBill(owner, shopper);
+    const shareText = jest.fn().mockResolvedValue(undefined);
+    const files = { ...filesStandIn, shareText };
+    await renderApp({ signedInAs: shopper, path: '/bills', services: { files } });
+
+    await pressButton('Export all bills as CSV');
+
+    await waitUntil(() => expect(shareText).toHaveBeenCalled());
+    expect(shareText.mock.calls[0][0].text).toContain('Butter croissant (2 × 100),18,218,218,INR');
+  });
+});
+
+describe('Activity', () => {
+  it.each(['New bill from Corner Bakery', 'Corner Bakery voided a bill'])(
+    'opens the receipt from the row “%s”',
+    async (title) => {
+      await voidBill(owner.backend, (await sendBill(owner, shopper)).id);
+      await renderApp({ signedInAs: shopper, path: '/activity' });
+
+      await pressButton(title);
+
+      expect(await screen.findByText('2 × ₹100.00')).toBeOnTheScreen();
+    },
+  );
+
+  it('marks a bill as read when it is opened from Bills', async () => {
+    const { id } = await sendBill(owner, shopper);
+    await renderApp({ signedInAs: shopper, path: '/bills' });
+
+    await pressButton(/^Corner Bakery · ₹218/);
+
+    const notification = getAdminFirestore().doc(`notifications/bill_${id}`);
+    await waitUntil(async () => expect((await notification.get()).get('isRead')).toBe(true));
   });
 });
