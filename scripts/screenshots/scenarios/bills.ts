@@ -57,24 +57,23 @@ const scenarios: Scenarios = {
 
     await page.getByRole('radio', { name: '12M' }).click();
     await page.getByRole('radio', { name: 'By store' }).click();
-    await page
-      .getByRole('button', { name: /^\S+ \d{4}: / })
-      .nth(9)
-      .click();
+    await page.getByRole('slider', { name: 'Spending by month' }).click();
+    await pressButton(page, 'Next month');
     await waitForText('Written by AI');
     await captureScreen('chart-by-store');
 
+    await pressButton(page, 'Show all months');
     await pressButton(page, 'Filter');
     await captureScreen('filter');
     await pressButton(page, /^Food$/);
     await page.getByRole('button', { name: / · Void · / }).waitFor();
-    await page.mouse.move(200, 500);
-    await page.mouse.wheel(0, 520);
+    await page
+      .getByRole('heading', { name: 'History' })
+      .evaluate((heading) => heading.scrollIntoView());
     await captureScreen('filtered');
 
     await pressButton(page, 'Remove the filter Food');
     await setOnline(false);
-    await page.mouse.wheel(0, -2000);
     await page.getByRole('radio', { name: '3M' }).click();
     await waitForText('You spent the most at');
     await captureScreen('offline');
@@ -148,13 +147,19 @@ const scenarios: Scenarios = {
     await page.getByLabel('Quantity', { exact: true }).fill('0');
     await pressButton(page, 'Add to bill');
     await captureScreen('create-item');
+
+    await page.getByLabel('Quantity', { exact: true }).fill('12.5');
+    await page.getByLabel('Price each').fill('9999.50');
+    await pressButton(page, 'Add to bill');
+    await preview.setOnline(false);
+    await captureScreen('create-offline');
+
+    await pressButton(page, 'Clear this bill');
+    await captureScreen('create-clear');
   },
 
   async issuedBills({ page, openApp, waitForText, captureScreen }) {
     await openApp('/my-store', 'owner');
-    await waitForText('Billed today');
-    await captureScreen('my-store');
-
     await pressButton(page, 'Issued bills');
     await waitForText(/Today · \d+ bills?/);
     await captureScreen('issued');
