@@ -9,10 +9,10 @@ import { storeKeys } from './store';
 /** Whether the owner's store has any product; it reads at most one. */
 export function getHasProductsQuery(backend: Backend, storeId: string): LiveQueryOptions<boolean> {
   const products = collection(backend.firestore, 'products');
-  const anyProduct = query(products, where('storeId', '==', storeId), limit(1));
-  const subscribe = watchDocuments(backend, anyProduct, productSchema);
+  const firstProductQuery = query(products, where('storeId', '==', storeId), limit(1));
+  const subscribe = watchDocuments(backend, firstProductQuery, productSchema);
   return {
     queryKey: storeKeys.hasProducts(storeId),
-    subscribe: (onData, onError) => subscribe((found) => onData(found.length > 0), onError),
+    subscribe: (onData, onError) => subscribe((items) => onData(items.length > 0), onError),
   };
 }

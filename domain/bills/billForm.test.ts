@@ -75,7 +75,7 @@ describe('draft items', () => {
     expect(addItem([TEA], { ...TEA, unitPrice: 90 })).toHaveLength(2);
   });
 
-  it('removes a line whose quantity runs out', () => {
+  it('removes a line whose quantity reaches 0', () => {
     expect(changeQuantity([{ ...TEA, qty: 0.5 }], 0, -1)).toEqual([]);
   });
 

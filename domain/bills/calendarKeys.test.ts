@@ -5,7 +5,7 @@ describe('getMonthKey', () => {
     ['2026-01-31T19:00Z', 'Asia/Kolkata', '2026-02'],
     ['2026-01-31T18:29Z', 'Asia/Kolkata', '2026-01'],
     ['2026-01-01T03:00Z', 'America/Los_Angeles', '2025-12'],
-  ])('files %s in %s under %s', (time, timeZone, expected) => {
+  ])('maps %s in %s to %s', (time, timeZone, expected) => {
     expect(getMonthKey(new Date(time), timeZone)).toBe(expected);
   });
 });

@@ -1,7 +1,7 @@
 import { formatCsv } from './formatCsv';
 
 describe('formatCsv', () => {
-  it.each(['=1+1', '+1', '-1', '@SUM(A1)', '=1\n+1'])('keeps %j from running', (text) => {
+  it.each(['=1+1', '+1', '-1', '@SUM(A1)', '=1\n+1'])('escapes the formula %j', (text) => {
     expect(formatCsv([[text]])).toBe(`\ufeff"'${text}"`);
   });
 

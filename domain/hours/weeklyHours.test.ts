@@ -9,7 +9,7 @@ const periodArbitrary = fc.record(
   },
   { noNullPrototype: true },
 );
-const weekArbitrary = fc.array(fc.array(periodArbitrary, { maxLength: 2 }), {
+const weekArbitrary = fc.array(fc.array(periodArbitrary, { maxLength: 3 }), {
   minLength: 7,
   maxLength: 7,
 });

@@ -46,7 +46,7 @@ async function fetchTotals(): Promise<{ spending?: number; sales?: number }> {
 describe('voidBill', () => {
   beforeEach(createTwoBills);
 
-  it('takes the bill out of both parties’ totals', async () => {
+  it('subtracts the bill from both parties’ totals', async () => {
     await voidBill({ ...owner, now: owner.now + VOID_WINDOW_MS - 1 }, { billId });
 
     expect(await fetchTotals()).toEqual({ spending: 218, sales: 218 });
@@ -159,7 +159,7 @@ describe('validateBillTotal', () => {
     });
   });
 
-  it('brings the summaries in line with the corrected total', async () => {
+  it('recalculates the summaries from the corrected total', async () => {
     await firestore.doc(`bills/${billId}`).update({ tax: 0 });
 
     await validateBillTotal(owner, billId);

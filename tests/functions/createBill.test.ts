@@ -57,7 +57,7 @@ describe('createBill', () => {
     expect(JSON.stringify({ ...bill, userId: null })).not.toMatch(/customer-uid|owner-of-store/);
   });
 
-  it('files the bill under the month of the store’s time zone', async () => {
+  it('sets monthKey and dayKey in the store’s time zone', async () => {
     const bill = await issueBill({ ...owner, now: Date.parse('2026-01-31T19:00Z') }, shopper);
 
     expect(bill).toMatchObject({ monthKey: '2026-02', dayKey: '2026-02-01' });
@@ -149,7 +149,7 @@ describe('idempotency', () => {
   });
 });
 
-describe('look-ups', () => {
+describe('lookups', () => {
   const { maxCount, windowMs } = FAILED_LOOKUP_LIMIT;
 
   it('reveals only the first name', async () => {
@@ -197,7 +197,7 @@ describe('look-ups', () => {
     expect(reasons.filter((reason) => reason === 'bill_code_unknown')).toHaveLength(2);
   });
 
-  it('allows look-ups again after the window', async () => {
+  it('allows lookups again after the window', async () => {
     await failLookups(maxCount);
 
     const bill = await issueBill({ ...owner, now: owner.now + windowMs }, shopper);
@@ -207,13 +207,13 @@ describe('look-ups', () => {
 });
 
 describe('replaceBillCode', () => {
-  it('retires the old code', async () => {
+  it('invalidates the old code', async () => {
     await replaceBillCode(shopper);
 
     await expect(issueBill(owner, shopper)).rejects.toMatchObject({ reason: 'bill_code_unknown' });
   });
 
-  it('puts a working code on the profile', async () => {
+  it('stores a valid code in the profile', async () => {
     const { billCode } = await replaceBillCode(shopper);
 
     expect((await firestore.doc('users/shopper').get()).get('billCode')).toBe(billCode);

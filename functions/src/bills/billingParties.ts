@@ -53,7 +53,7 @@ async function readBillableShopper(
  * Resolves `code` for the caller's store and runs `operation`, or returns `null` for an unknown
  * code. A shopper who has blocked the store is indistinguishable from an unknown code.
  *
- * Only a failed look-up counts towards the limit, but a successful one writes the limit's
+ * Only a failed lookup counts towards the limit, but a successful one writes the limit's
  * document too. Otherwise the correct guess in a concurrent batch would commit ahead of the
  * contending wrong ones, whatever their number.
  */

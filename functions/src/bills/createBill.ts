@@ -67,7 +67,7 @@ async function writeBill(
   return bill;
 }
 
-/** A retry needs no look-up, so it succeeds even if the code has since been replaced. */
+/** A retry needs no lookup, so it succeeds even if the code has since been replaced. */
 export async function createBill(context: UserContext, request: BillRequest): Promise<Bill> {
   const { firestore } = context;
   const reference = firestore.collection('bills').doc(getBillId(requireStoreId(context), request));

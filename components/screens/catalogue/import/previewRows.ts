@@ -38,7 +38,7 @@ function describeUpdate({ row, product, changes }: ProductUpdate, currency: stri
   return { rowNumber: row.rowNumber, title: row.title, detail };
 }
 
-/** Words one entry of `plan`. It runs for visible rows only, since formatting money is slow. */
+/** Formats one entry of an import plan. It runs for visible rows only, since formatting money is slow. */
 export function describeEntry(
   entry: ImportPlan[PreviewGroup][number],
   currency: string,
