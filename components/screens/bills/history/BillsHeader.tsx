@@ -1,30 +1,35 @@
 import QrCode from 'lucide-react-native/icons/qr-code';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { ProfileButton } from '@/components/navigation/ProfileButton';
 import { Chip } from '@/components/ui/Chip';
 import { Heading } from '@/components/ui/Heading';
+import { IconButton } from '@/components/ui/IconButton';
 import { useProfile } from '@/hooks/users/useProfile';
 
 import { BillCodeSheet } from './BillCodeSheet';
+
+/** The narrowest window in which the bill code fits beside the title. */
+const MIN_WIDTH_FOR_CODE = 360;
 
 export function BillsHeader(): ReactElement {
   const { t } = useTranslation();
   const { billCode } = useProfile();
   const [isCodeShown, setIsCodeShown] = useState(false);
+  const { width } = useWindowDimensions();
+  const buttonProps = { icon: QrCode, onPress: () => setIsCodeShown(true) };
   return (
     <View className="flex-row items-center gap-2 px-4 py-2">
       <Heading variant="display" numberOfLines={1} adjustsFontSizeToFit className="flex-1">
         {t('bills.title')}
       </Heading>
-      <Chip
-        label={billCode}
-        icon={QrCode}
-        accessibilityLabel={t('bills.codeTitle')}
-        onPress={() => setIsCodeShown(true)}
-      />
+      {width < MIN_WIDTH_FOR_CODE ? (
+        <IconButton {...buttonProps} label={t('bills.codeTitle')} />
+      ) : (
+        <Chip {...buttonProps} label={billCode} accessibilityLabel={t('bills.codeTitle')} />
+      )}
       <ProfileButton />
       {isCodeShown && <BillCodeSheet onClose={() => setIsCodeShown(false)} />}
     </View>

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Chip, ChipGroup } from '@/components/ui/Chip';
@@ -18,6 +18,8 @@ import { SpendingChart } from './SpendingChart';
 
 /** The longest amount that fits beside the period control in the display size. */
 const MAX_DISPLAY_LENGTH = 10;
+/** The layout depends on the window, not the amount, so that the chart does not move between months. */
+const MIN_WIDTH_FOR_ONE_ROW = 375;
 
 interface SpendingCardProps {
   report: SpendingReport;
@@ -29,6 +31,7 @@ export function SpendingCard({ report, onChangePeriod }: SpendingCardProps): Rea
   const { t } = useTranslation();
   const [selectedCurrency, setSelectedCurrency] = useState<string | null>(null);
   const [selectedMonthKey, setSelectedMonthKey] = useState<string | null>(null);
+  const isOneRow = useWindowDimensions().width >= MIN_WIDTH_FOR_ONE_ROW;
   const { currencies } = report;
   const spending =
     currencies.find(({ currency }) => currency === selectedCurrency) ?? currencies[0];
@@ -42,8 +45,8 @@ export function SpendingCard({ report, onChangePeriod }: SpendingCardProps): Rea
 
   return (
     <Card className="gap-3">
-      <View className="flex-row flex-wrap items-start justify-between gap-2">
-        <View accessible aria-live="polite" className="max-w-full">
+      <View className={isOneRow ? 'flex-row items-start justify-between gap-2' : 'gap-2'}>
+        <View accessible aria-live="polite" className="shrink">
           <Text variant="label" tone="muted" numberOfLines={1}>
             {month
               ? t('bills.chart.spentIn', {
