@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import type { OpeningPeriod } from '@/domain/hours/weeklyHours';
 import {
   ALL_DAY_PERIOD,
@@ -40,6 +41,8 @@ export function DayHoursEditor(props: DayHoursEditorProps): ReactElement {
   const [lastOpenPeriods, setLastOpenPeriods] = useState([DEFAULT_PERIOD]);
   const dayState = getDayState(periods);
   const errorReason = findPeriodsError(periods);
+  const errorText = errorReason === null ? undefined : getReasonMessage(errorReason);
+  useAnnouncement(errorText);
 
   function selectDayState(nextState: DayState): void {
     const open = dayState === 'open' ? periods : lastOpenPeriods;
@@ -71,7 +74,7 @@ export function DayHoursEditor(props: DayHoursEditorProps): ReactElement {
         ))}
       {errorReason !== null && (
         <Text role="alert" variant="caption" tone="danger">
-          {getReasonMessage(errorReason)}
+          {errorText}
         </Text>
       )}
       <ChipGroup>

@@ -52,7 +52,7 @@ export function PeriodEditor({ period, onChange, onRemove }: PeriodEditorProps):
             aria-expanded={bound === editedBound}
             onPress={() => setEditedBound(bound === editedBound ? null : bound)}
             className={mergeClassNames(
-              'min-h-button flex-1 justify-center rounded-control border px-3 py-1.5',
+              'min-h-button flex-1 justify-between self-stretch rounded-control border px-3 py-1.5',
               bound === editedBound ? 'border-foreground' : 'border-border',
             )}
           >

@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { RefusalError } from '@/domain/refusal';
 import { getErrorMessage } from '@/locales/errorMessages';
 
@@ -19,6 +20,8 @@ export function LookupStatus({
 }): ReactElement {
   const { t } = useTranslation();
   const { data, error, isFetching, refetch } = lookup;
+  const recipientText = data && t('bills.create.sendingTo', { firstName: data.firstName });
+  useAnnouncement(recipientText);
 
   if (error && !isFetching) {
     const isUnknown = error instanceof RefusalError && error.reason === 'bill_code_unknown';
@@ -32,11 +35,11 @@ export function LookupStatus({
     );
   }
   return (
-    <View aria-live="polite" className="min-h-6 flex-row items-center gap-2">
+    <View className="min-h-6 flex-row items-center gap-2">
       {data && <Icon icon={CircleCheck} size={18} tone="success" />}
       {data ? (
         <Text variant="bodyStrong" tone="success" className="shrink">
-          {t('bills.create.sendingTo', { firstName: data.firstName })}
+          {recipientText}
         </Text>
       ) : (
         <Text variant="caption" tone="muted" className="shrink">

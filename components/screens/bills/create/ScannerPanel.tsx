@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { ThemeScope } from '@/components/ui/ThemeScope';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { isBillCode, normalizeBillCode } from '@/domain/users/billCode';
 import { useServices } from '@/hooks/useServices';
 import { playSelectionHaptic } from '@/services/haptics';
@@ -18,6 +19,8 @@ export function ScannerPanel({ onScanCode, onError }: ScannerPanelProps): ReactE
   const { t } = useTranslation();
   const { Viewfinder } = useServices().codeScanner;
   const [hasSeenOtherCode, setHasSeenOtherCode] = useState(false);
+  const hint = t(hasSeenOtherCode ? 'bills.create.scanInvalid' : 'bills.create.scanHint');
+  useAnnouncement(hint);
 
   function handleScan(text: string): void {
     const code = normalizeBillCode(text);
@@ -35,8 +38,8 @@ export function ScannerPanel({ onScanCode, onError }: ScannerPanelProps): ReactE
         <Viewfinder onScan={handleScan} onError={onError} />
         <View className="pointer-events-none h-44 w-44 rounded-3xl border-2 border-foreground" />
       </ThemeScope>
-      <Text aria-live="polite" variant="caption" tone={hasSeenOtherCode ? 'danger' : 'muted'}>
-        {t(hasSeenOtherCode ? 'bills.create.scanInvalid' : 'bills.create.scanHint')}
+      <Text variant="caption" tone={hasSeenOtherCode ? 'danger' : 'muted'}>
+        {hint}
       </Text>
     </>
   );
