@@ -173,6 +173,16 @@ describe('Bills', () => {
     await waitUntil(() => expect(countBillRows()).toBe(32));
   });
 
+  it('updates an open list when the store voids a bill', async () => {
+    const { id } = await sendBill(owner, shopper);
+    await renderApp({ signedInAs: shopper, path: '/bills' });
+    await expectMonthTotal(owner.store, 218);
+
+    await voidBill(owner.backend, id);
+
+    await expectMonthTotal(owner.store, 0);
+  });
+
   it('removes a rejected bill from the history', async () => {
     await sendBill(owner, shopper);
     await renderApp({ signedInAs: shopper, path: '/bills' });
