@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text, type Tone } from '@/components/ui/Text';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import type { RefinementStatus } from '@/domain/search/refinementStatus';
 import type { Search } from '@/hooks/search/useSearch';
 
@@ -17,9 +18,10 @@ const ICON_TONES: Record<RefinementStatus, Tone> = {
   unused: 'muted',
 };
 
-/** The model's progress and failure explain an empty list too; the other statuses describe results. */
-function isStatusRelevant({ refinementStatus, query, groups = [] }: Search): boolean {
+/** `pending` and `failed` also explain an empty list; the other statuses describe results. */
+function isStatusRelevant({ refinementStatus, query, groups }: Search): boolean {
   if (refinementStatus === 'pending') return true;
+  if (!groups) return false;
   return refinementStatus === 'failed' ? query.keywords.length > 0 : groups.length > 0;
 }
 
@@ -28,10 +30,11 @@ export function RefinementLine({ search }: { search: Search }): ReactElement {
   const { t } = useTranslation();
   const status = search.refinementStatus;
   const hasFailed = status === 'failed';
-  const isRelevant = isStatusRelevant(search);
+  const text = isStatusRelevant(search) ? t(`search.status.${status}`) : undefined;
+  useAnnouncement(status === 'pending' ? undefined : text);
   return (
-    <View aria-live="polite" className="flex-row items-center gap-1.5 px-4 py-1">
-      {isRelevant && (
+    <View className="flex-row items-center gap-1.5 px-4 py-1">
+      {text !== undefined && (
         <Icon icon={hasFailed ? Info : Sparkles} size={15} tone={ICON_TONES[status]} />
       )}
       <Text
@@ -41,7 +44,7 @@ export function RefinementLine({ search }: { search: Search }): ReactElement {
         adjustsFontSizeToFit
         className="flex-1"
       >
-        {isRelevant ? t(`search.status.${status}`) : '\u00a0'}
+        {text ?? '\u00a0'}
       </Text>
     </View>
   );

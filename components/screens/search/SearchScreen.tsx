@@ -51,7 +51,7 @@ export function SearchScreen(): ReactElement {
         onSubmitEditing={() => submitText(draftText)}
         maxLength={SEARCH_TEXT_MAX_LENGTH}
         editable={isOnline}
-        className={isOnline ? 'mx-4 mb-1 mt-2 opacity-100' : 'mx-4 mb-1 mt-2 opacity-50'}
+        className={isOnline ? 'mx-4 mb-1 mt-2' : 'mx-4 mb-1 mt-2 bg-subtle'}
       />
       {!isOnline && (
         <ScrollBody>

@@ -179,17 +179,18 @@ const scenarios: Scenarios = {
     await page.getByLabel('Caption').fill('Strawberry shortcake just came out.');
     await pressButton(page, 'Post reel');
     await waitForText('60%');
+    await page.getByRole('alert', { name: /Uploading your reel/ }).waitFor({ state: 'hidden' });
     await captureScreen('uploading');
 
     await setSimulation(page, { stalledUpload: 'photo', upload: 'failing' });
     await page.getByRole('button', { name: 'Retry', exact: true }).waitFor();
+    await page.getByRole('alert', { name: /wasn’t posted/ }).waitFor({ state: 'hidden' });
     await captureScreen('upload-failed');
 
-    await page.getByRole('alert', { name: /wasn’t posted/ }).waitFor({ state: 'hidden' });
     await navigateTo('/owner/products/new');
     const buffer = await sharp(Buffer.from(LOGO_SVG)).png().toBuffer();
     await chooseFile(page, 'Choose photo', { name: 'logo.png', mimeType: 'image/png', buffer });
-    await page.getByLabel('Uploading photo').waitFor();
+    await page.getByRole('progressbar', { name: 'Uploading photo' }).waitFor();
     await captureScreen('photo-uploading');
 
     await setSimulation(page, { stalledUpload: '' });

@@ -71,7 +71,7 @@ export function VideoField({ picked, onPicked, error }: VideoFieldProps): ReactE
   return (
     <Field label={t('reels.editor.video')} error={error}>
       <View className="flex-row gap-3">
-        <View className="h-56 w-32 items-center justify-center overflow-hidden rounded-card bg-subtle">
+        <View className="h-48 w-28 items-center justify-center overflow-hidden rounded-card bg-subtle">
           <Icon icon={Clapperboard} size={32} tone="muted" />
           {picked && (
             <VideoPreview
