@@ -80,14 +80,14 @@ export function PhotosField({ label, hint, category, ...options }: PhotosFieldPr
         </View>
       )}
       {freeCount > 0 && (
-        <View className="flex-row gap-2">
+        <View className="flex-row flex-wrap gap-2">
           <Button
             label={t('media.takePhoto')}
             icon={Camera}
             variant="secondary"
             isCompact
             onPress={() => pickPhotos('camera')}
-            className="flex-1"
+            className="grow"
           />
           <Button
             label={t('media.choosePhoto')}
@@ -95,7 +95,7 @@ export function PhotosField({ label, hint, category, ...options }: PhotosFieldPr
             variant="secondary"
             isCompact
             onPress={() => pickPhotos('library')}
-            className="flex-1"
+            className="grow"
           />
         </View>
       )}
