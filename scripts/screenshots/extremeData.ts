@@ -54,7 +54,7 @@ export async function writeExtremeData({ firestore, createUser }: Preview): Prom
       name: buildText(STORE_NAME_MAX_LENGTH),
       address: buildText(120),
       category: 'home_essentials',
-      phone: '+918020000199',
+      phone: '+442079460199',
       followerCount: LARGE_COUNT,
       ...LOCATION,
     });
