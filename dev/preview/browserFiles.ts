@@ -16,4 +16,6 @@ export const browserFiles: Files = {
     downloadFile(URL.createObjectURL(new Blob([text], { type: mimeType })), fileName);
   },
   shareFile: async ({ uri }) => downloadFile(uri),
+
+  removeExportFiles: () => undefined,
 };

@@ -5,7 +5,7 @@ import { reconnectOnRetry } from '@/api/core/connection';
 import { startQueryPersistence } from '@/api/core/queryPersistence';
 import { PERSISTED_DATA_FORMATS } from '@/api/offline/persistedDataFormats';
 import { type AuthUser, watchAuthUser } from '@/api/session/auth';
-import { useBackend } from '@/hooks/useServices';
+import { useServices } from '@/hooks/useServices';
 import type { Backend } from '@/services/backend/types';
 import {
   activateAccountStorage,
@@ -36,7 +36,7 @@ function watchUser(backend: Backend, onChange: (user: AuthUser | null) => void):
 
 /** Follows the signed-in user: loads that account's stored data and erases any other's. */
 export function useSessionLifecycle(queryClient: QueryClient): Session {
-  const backend = useBackend();
+  const { backend, files } = useServices();
 
   useEffect(() => reconnectOnRetry(backend, queryClient), [backend, queryClient]);
 
@@ -55,7 +55,7 @@ export function useSessionLifecycle(queryClient: QueryClient): Session {
       await activateAccountStorage(userId);
       await loadAccountValues(userId);
       queryClient.clear();
-      if (userId === null) return;
+      if (userId === null) return files.removeExportFiles();
       const storage = createAccountStorage(userId);
       stopPersistence = await startQueryPersistence(queryClient, storage, PERSISTED_DATA_FORMATS);
     }
@@ -77,7 +77,7 @@ export function useSessionLifecycle(queryClient: QueryClient): Session {
       queryClient.clear();
       setSession({ status: 'loading' });
     };
-  }, [backend, queryClient]);
+  }, [backend, files, queryClient]);
 
   return useSession();
 }

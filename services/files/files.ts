@@ -1,9 +1,10 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import { RefusalError } from '@/domain/refusal';
 
+import { getExportFile, removeExportFiles } from './exportFiles';
 import type { Files } from './types';
 
 export const files: Files = {
@@ -23,11 +24,13 @@ export const files: Files = {
   },
 
   async shareText({ fileName, text, mimeType }) {
-    const file = new File(Paths.cache, fileName);
+    const file = getExportFile(fileName);
     file.create({ overwrite: true });
     file.write(text);
     await shareAsync(file.uri, { mimeType });
   },
 
   shareFile: ({ uri, mimeType }) => shareAsync(uri, { mimeType }),
+
+  removeExportFiles,
 };

@@ -12,4 +12,6 @@ export interface Files {
   shareText(file: { fileName: string; text: string; mimeType: string }): Promise<void>;
   /** Offers a local file to the share sheet. */
   shareFile(file: { uri: string; mimeType: string }): Promise<void>;
+  /** Deletes the device's copies of the shared text files and printed PDFs. */
+  removeExportFiles(): void;
 }

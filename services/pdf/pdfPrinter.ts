@@ -1,5 +1,7 @@
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
+
+import { getExportFile } from '@/services/files/exportFiles';
 
 import type { PdfPrinter } from './types';
 
@@ -10,7 +12,7 @@ export const pdfPrinter: PdfPrinter = {
   async printToFile(html, fileName) {
     const { uri } = await printToFileAsync({ html, margins: MARGINS });
     // The share sheet shows the file's name, and the printed file's is random.
-    const namedFile = new File(Paths.cache, fileName);
+    const namedFile = getExportFile(fileName);
     await new File(uri).move(namedFile, { overwrite: true });
     return namedFile.uri;
   },

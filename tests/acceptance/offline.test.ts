@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { writeSampleBills } from '@/dev/seed/billDocuments';
+import { filesStandIn } from '@/dev/standIns/filesStandIn';
 import { rebuildStoreListings } from '@/functions/src/listings/rebuildListings';
 import { setReaction } from '@/functions/src/reactions/setReaction';
 import { recentSearches } from '@/state/recentSearches';
@@ -187,6 +188,16 @@ describe('offline', () => {
     expect(screen.queryByRole('button', { name: BILL_ROW })).not.toBeOnTheScreen();
     expect(await readStorage()).not.toMatch(new RegExp(`${shopper.userId}|croissant`));
     expect(recentSearches.getValue()).toEqual([]);
+  });
+
+  it('removes the exported files at sign-out', async () => {
+    const files = { ...filesStandIn, removeExportFiles: jest.fn() };
+    await renderApp({ signedInAs: shopper, path: '/profile', services: { files } });
+    await pressButton('Sign out');
+
+    await pressButton('Yes, sign out');
+
+    await waitUntil(() => expect(files.removeExportFiles).toHaveBeenCalledTimes(1));
   });
 
   it('starts when the stored queries and values are corrupt', async () => {
