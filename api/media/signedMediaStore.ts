@@ -6,7 +6,6 @@ import {
   type UploadRequest,
   type UploadTarget,
 } from '@/domain/media/endpoints';
-import { PHOTO_CONTENT_TYPE } from '@/domain/media/mediaFile';
 import { RefusalError } from '@/domain/refusal';
 import type { Backend } from '@/services/backend/types';
 import { assertNotCancelled } from '@/services/media/cancellation';
@@ -25,7 +24,7 @@ function buildUploadRequest(
   const byteCount = transport.getByteCount(file.uri);
   if (file.kind === 'video') return { kind: 'video', byteCount, contentType: file.contentType };
   const smallByteCount = transport.getByteCount(file.smallUri);
-  return { kind: 'photo', byteCount, smallByteCount, contentType: PHOTO_CONTENT_TYPE };
+  return { kind: 'photo', byteCount, smallByteCount };
 }
 
 async function sendFile(

@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { mediaUrlSchema } from '@/domain/documents/fields';
 
-import { mediaStatusSchema, PHOTO_CONTENT_TYPE, VIDEO_CONTENT_TYPES } from './mediaFile';
+import { mediaStatusSchema, VIDEO_CONTENT_TYPES } from './mediaFile';
 
 const byteCountSchema = z.number().int().positive();
 
@@ -11,7 +11,6 @@ const uploadRequestSchema = z.discriminatedUnion('kind', [
     kind: z.literal('photo'),
     byteCount: byteCountSchema,
     smallByteCount: byteCountSchema,
-    contentType: z.literal(PHOTO_CONTENT_TYPE).optional(),
   }),
   z.strictObject({
     kind: z.literal('video'),

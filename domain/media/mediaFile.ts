@@ -8,8 +8,6 @@ export const MEGABYTE = 1024 * 1024;
 /** The longer side, in pixels, of each version of a photo. */
 export const PHOTO_MAX_SIDES = { large: 1600, small: 480 };
 export const PHOTO_CONTENT_TYPE = 'image/webp';
-/** The type of a photo whose upload request names none, as in earlier app versions. */
-export const DEFAULT_PHOTO_CONTENT_TYPE = 'image/jpeg';
 export const PHOTO_MAX_BYTE_COUNT = 5 * MEGABYTE;
 export const SMALL_PHOTO_MAX_BYTE_COUNT = 1 * MEGABYTE;
 
@@ -21,7 +19,6 @@ export const VIDEO_MAX_BYTE_COUNT = 100 * MEGABYTE;
 export const UNUSED_FILE_LIFETIME_MS = 7 * DAY_MS;
 
 export const FILE_EXTENSIONS = {
-  'image/jpeg': 'jpg',
   'image/webp': 'webp',
   'video/mp4': 'mp4',
   'video/quicktime': 'mov',

@@ -3,10 +3,10 @@ import { randomBytes } from 'node:crypto';
 import { convertToDocumentData } from '@/domain/documents/conversion';
 import type { SignedUpload, UploadRequest } from '@/domain/media/endpoints';
 import {
-  DEFAULT_PHOTO_CONTENT_TYPE,
   FILE_EXTENSIONS,
   type MediaFile,
   MEGABYTE,
+  PHOTO_CONTENT_TYPE,
   PHOTO_MAX_BYTE_COUNT,
   SMALL_PHOTO_MAX_BYTE_COUNT,
   UNUSED_FILE_LIFETIME_MS,
@@ -46,7 +46,7 @@ function describeObjects(
   id: string,
   request: UploadRequest,
 ): { main: ObjectDescription; small: ObjectDescription | null } {
-  const type = request.contentType ?? DEFAULT_PHOTO_CONTENT_TYPE;
+  const type = request.kind === 'video' ? request.contentType : PHOTO_CONTENT_TYPE;
   const key = `${id}.${FILE_EXTENSIONS[type]}`;
   if (request.kind === 'video') {
     return {
