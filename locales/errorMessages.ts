@@ -1,11 +1,12 @@
 import type * as z from 'zod';
 
 import { RefusalError, type RefusalValues } from '@/domain/refusal';
+import type { RefusalReason } from '@/domain/refusalReasons';
 
 import { i18n } from './i18n';
 
 /** Returns the user's wording for a refusal's reason. */
-export function getReasonMessage(reason: string, values: RefusalValues = {}): string {
+export function getReasonMessage(reason: RefusalReason, values: RefusalValues = {}): string {
   return i18n.t(`refusals.${reason}`, { ...values, defaultValue: i18n.t('refusals.unexpected') });
 }
 

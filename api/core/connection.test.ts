@@ -12,7 +12,7 @@ jest.mock('firebase/firestore', () => ({
 }));
 
 /** Returns the calls made by the retries of two queries that failed with `reason`. */
-async function retryQueries(reason: string): Promise<string[]> {
+async function retryQueries(reason): Promise<string[]> {
   const queryClient = createQueryClient(jest.fn());
   reconnectOnRetry({} as Backend, queryClient);
   const fetchBoth = (queryFn: () => Promise<number>) =>

@@ -3,6 +3,7 @@ import { FirebaseError } from 'firebase/app';
 import * as z from 'zod';
 
 import { RefusalError } from '@/domain/refusal';
+import { refusalReasonSchema } from '@/domain/refusalReasons';
 import { applyTimeout } from '@/domain/time/timeout';
 
 export const REQUEST_TIMEOUT_MS = 20_000;
@@ -19,7 +20,7 @@ const UNREACHABLE_CODES = [
 
 const callableRefusalSchema = z.object({
   details: z.object({
-    reason: z.string(),
+    reason: refusalReasonSchema,
     values: z.record(z.string(), z.union([z.string(), z.number()])).optional(),
   }),
 });

@@ -1,6 +1,7 @@
 import { collection, doc, runTransaction, type Transaction } from 'firebase/firestore';
 
 import { RefusalError } from '@/domain/refusal';
+import type { RefusalReason } from '@/domain/refusalReasons';
 import type { Backend } from '@/services/backend/types';
 
 import { isPermissionDenied, sendRequest } from './requests';
@@ -13,7 +14,7 @@ const MAX_ATTEMPT_COUNT = 3;
  */
 export async function commitWrites(
   backend: Backend,
-  deniedReason: string,
+  deniedReason: RefusalReason,
   addWrites: (transaction: Transaction) => unknown,
 ): Promise<void> {
   try {

@@ -6,6 +6,7 @@ import { commitWrites } from '@/api/core/writes';
 import { idSchema } from '@/domain/documents/fields';
 import { INITIAL_MODERATION_STATE } from '@/domain/moderation/moderationState';
 import { INTERRUPTED_REASON, type Reel, type ReelDetails, reelSchema } from '@/domain/reels/reel';
+import type { RefusalReason } from '@/domain/refusalReasons';
 import type { Backend } from '@/services/backend/types';
 
 const DENIED_REASON = 'reel_denied';
@@ -73,7 +74,11 @@ export async function saveProcessingReel(
   );
 }
 
-export function markReelFailed(backend: Backend, id: string, failureReason: string): Promise<void> {
+export function markReelFailed(
+  backend: Backend,
+  id: string,
+  failureReason: RefusalReason,
+): Promise<void> {
   return updateReel(backend, id, { status: 'failed', failureReason });
 }
 

@@ -4,6 +4,7 @@ import { MAX_AMOUNT } from '@/domain/money/amount';
 import { createAmountField } from '@/domain/money/amountField';
 import { parseAmount } from '@/domain/money/parseAmount';
 import type { RefusalValues } from '@/domain/refusal';
+import type { RefusalReason } from '@/domain/refusalReasons';
 import { findInvalidCharacter, isBillCode } from '@/domain/users/billCode';
 
 import { type BillItem, billItemSchema, taxPercentSchema } from './bill';
@@ -40,7 +41,7 @@ export const NO_TAX: Tax = { tax: 0, taxPercent: null };
 export function parseTax(
   { items, taxMode, taxText }: Pick<BillDraft, 'items' | 'taxMode' | 'taxText'>,
   locale: string,
-): Tax | { reason: string } {
+): Tax | { reason: RefusalReason } {
   if (taxMode === 'none') return NO_TAX;
   if (taxMode === 'amount') {
     const result = parseAmount(taxText, locale);
@@ -56,7 +57,7 @@ export function parseTax(
 /** Checks a draft and turns it into the request of `createBill`. */
 export function createBillFormSchema(locale: string): z.ZodType<BillRequest, BillDraft> {
   return billDraftSchema.transform((draft, context) => {
-    function addIssue(field: keyof BillDraft, reason: string, values?: RefusalValues): void {
+    function addIssue(field: keyof BillDraft, reason: RefusalReason, values?: RefusalValues): void {
       context.addIssue({ code: 'custom', path: [field], params: { reason, values } });
     }
 

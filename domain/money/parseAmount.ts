@@ -1,7 +1,9 @@
+import type { RefusalReason } from '@/domain/refusalReasons';
+
 import { MAX_AMOUNT } from './amount';
 import { stripCurrency } from './currencyMarks';
 
-export type ParsedAmount = { amount: number } | { reason: string };
+export type ParsedAmount = { amount: number } | { reason: RefusalReason };
 
 /** The zero of each script's digits: Arabic, Persian, the Indic scripts, Thai, Lao and Myanmar. */
 const ZERO_CODE_POINTS = [

@@ -1,5 +1,6 @@
 import type * as z from 'zod';
 
+import type { RefusalReason } from '@/domain/refusalReasons';
 import { DAY_MS, MINUTE_MS } from '@/domain/time/durations';
 
 import { type OfferDetails, offerDetailsSchema } from './offer';
@@ -12,7 +13,7 @@ export function createOfferFormSchema(
   savedEndsAt: number | null,
 ): z.ZodType<OfferDetails, OfferDetails> {
   return offerDetailsSchema.superRefine(({ startsAt, endsAt }, context) => {
-    const addIssue = (reason: string): void =>
+    const addIssue = (reason: RefusalReason): void =>
       context.addIssue({ code: 'custom', path: ['endsAt'], params: { reason } });
     if (endsAt <= startsAt) addIssue('offer_ends_before_start');
     else if (endsAt <= now && endsAt !== savedEndsAt) addIssue('offer_ends_in_past');

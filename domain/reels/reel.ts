@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { idSchema, mediaUrlSchema, timestampSchema } from '@/domain/documents/fields';
 import { moderationFields } from '@/domain/moderation/moderationState';
+import { refusalReasonSchema } from '@/domain/refusalReasons';
 import { HOUR_MS } from '@/domain/time/durations';
 
 export const REEL_CAPTION_MAX_LENGTH = 200;
@@ -24,7 +25,7 @@ export const reelSchema = z.object({
   likeCount: z.number().int(),
   status: z.enum(['processing', 'live', 'failed', 'removed']),
   /** The refusal's reason, while the status is `failed`. */
-  failureReason: z.string().nullish(),
+  failureReason: refusalReasonSchema.nullish(),
   ...moderationFields,
   createdAt: timestampSchema,
   updatedAt: timestampSchema,

@@ -1,4 +1,5 @@
 import { MINUTES_PER_DAY, type OpeningPeriod } from '@/domain/hours/weeklyHours';
+import type { RefusalReason } from '@/domain/refusalReasons';
 
 /** A week with this many periods on every day still fits `STORE_HOURS_MAX_LENGTH`. */
 export const MAX_PERIODS_PER_DAY = 3;
@@ -32,7 +33,7 @@ export function appendPeriod(periods: OpeningPeriod[]): OpeningPeriod[] {
 }
 
 /** Returns the refusal reason for one day's periods, or `null` if they are valid. */
-export function findPeriodsError(periods: OpeningPeriod[]): string | null {
+export function findPeriodsError(periods: OpeningPeriod[]): RefusalReason | null {
   if (periods.some((period) => period.openMinute === period.closeMinute)) return 'period_empty';
   const hasOverlap = sortPeriods(periods).some(({ openMinute, closeMinute }, index, sorted) => {
     const endMinute = closeMinute > openMinute ? closeMinute : closeMinute + MINUTES_PER_DAY;

@@ -19,6 +19,7 @@ import {
 import { reelKeys } from '@/api/reels/reelKeys';
 import { INTERRUPTED_REASON, isReelInterrupted, type Reel } from '@/domain/reels/reel';
 import type { ReelFiles } from '@/domain/reels/reelFiles';
+import type { RefusalReason } from '@/domain/refusalReasons';
 import { useRefreshCatalogue } from '@/hooks/catalogue/useRefreshCatalogue';
 import { useMyStore } from '@/hooks/stores/useMyStore';
 import { useBackend, useServices } from '@/hooks/useServices';
@@ -73,7 +74,7 @@ export function useReelToRetry(reelId: string): UseQueryResult<Reel | null> {
 
 export type OwnReelState =
   | { status: 'uploading'; fraction: number }
-  | { status: 'failed'; reason: string }
+  | { status: 'failed'; reason: RefusalReason }
   | { status: 'processing' | 'live' | 'hidden' };
 
 /** Combines the stored status with this device's uploads, and stores an interruption it finds. */

@@ -33,5 +33,3 @@ export const discover = {
     opens: ' · opens {{time}}',
   },
 };
-
-export const discoverRefusals = {};

@@ -1,15 +1,17 @@
-import { account, accountRefusals } from './account';
+import type { RefusalReason } from '@/domain/refusalReasons';
+
+import { account } from './account';
 import { activity, activityRefusals } from './activity';
 import { bills, billsRefusals } from './bills';
 import { catalogue, catalogueRefusals } from './catalogue';
 import { availability, categories, common, commonRefusals, tabs, validation } from './common';
-import { discover, discoverRefusals } from './discover';
-import { legal, legalRefusals } from './legal';
+import { discover } from './discover';
+import { legal } from './legal';
 import { listings, listingsRefusals } from './listings';
 import { location, locationRefusals } from './location';
 import { media, mediaRefusals } from './media';
 import { moderation, moderationRefusals } from './moderation';
-import { profile, profileRefusals } from './profile';
+import { profile } from './profile';
 import { reels, reelsRefusals } from './reels';
 import { requirements, requirementsRefusals } from './requirements';
 import { search, searchRefusals } from './search';
@@ -42,9 +44,7 @@ export const en = {
   refusals: {
     ...commonRefusals,
     ...locationRefusals,
-    ...discoverRefusals,
     ...storesRefusals,
-    ...profileRefusals,
     ...mediaRefusals,
     ...catalogueRefusals,
     ...listingsRefusals,
@@ -54,7 +54,5 @@ export const en = {
     ...billsRefusals,
     ...reelsRefusals,
     ...moderationRefusals,
-    ...accountRefusals,
-    ...legalRefusals,
-  },
+  } satisfies Record<Exclude<RefusalReason, 'rate_limited'> | 'rate_limited_other', string>,
 };

@@ -4,6 +4,7 @@ import {
   PRODUCT_DESCRIPTION_MAX_LENGTH,
   PRODUCT_TITLE_MAX_LENGTH,
 } from '@/domain/products/product';
+import type { RefusalReason } from '@/domain/refusalReasons';
 
 import { normalizeTitle, shortenText } from './cellText';
 import type { CsvFormat, RowGroup } from './formats';
@@ -25,7 +26,7 @@ export interface CsvProduct {
 
 export interface CsvError {
   rowNumber: number;
-  reason: string;
+  reason: RefusalReason;
   title?: string;
   /** The cell that was refused. */
   value?: string;
@@ -62,7 +63,7 @@ function mergeVariants(variants: Variant[]): Variant {
   };
 }
 
-function findSkipReason({ cells }: Row, title: string, format: CsvFormat): string | null {
+function findSkipReason({ cells }: Row, title: string, format: CsvFormat): RefusalReason | null {
   if (title === '') return 'csv_name_missing';
   if (title.length > PRODUCT_TITLE_MAX_LENGTH) return 'csv_name_too_long';
   if (TOTAL_ROW_PATTERN.test(title) && !cells.productId) return 'csv_total_row';

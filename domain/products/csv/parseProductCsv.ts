@@ -1,3 +1,5 @@
+import type { RefusalReason } from '@/domain/refusalReasons';
+
 import { convertRows, type CsvError, type CsvProduct } from './convertRows';
 import { attachVariations, type CsvFormat, detectFormat, type RowGroup } from './formats';
 import { IMPORT_MAX_BYTE_COUNT, IMPORT_MAX_PRODUCT_COUNT } from './importLimits';
@@ -16,7 +18,7 @@ export interface ParsedProductCsv {
 /** What decoding a spreadsheet file, or text in another encoding, as UTF-8 leaves behind. */
 const UNDECODABLE_CHARACTERS = ['\ufffd', '\0'];
 
-function refuseFile(reason: string, rowNumber = 1): ParsedProductCsv {
+function refuseFile(reason: RefusalReason, rowNumber = 1): ParsedProductCsv {
   const columns = { hasDescriptionColumn: false, hasPriceColumn: false };
   return { products: [], errors: [{ rowNumber, reason }], isRefused: true, ...columns };
 }

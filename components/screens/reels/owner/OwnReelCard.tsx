@@ -18,6 +18,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { getListingHref } from '@/domain/listings/listing';
 import { type Reel, reelDetailsSchema } from '@/domain/reels/reel';
 import { VIDEO_LIMITS } from '@/domain/reels/videoLimits';
+import type { RefusalReason } from '@/domain/refusalReasons';
 import { useIsOnline } from '@/hooks/core/useIsOnline';
 import { type OwnReelState, useFindReelFiles, useOwnReelState } from '@/hooks/reels/useOwnReels';
 import { usePostReel } from '@/hooks/reels/useReelUpload';
@@ -50,7 +51,7 @@ function Thumbnail({ reel }: { reel: Reel }): ReactElement {
 }
 
 /** Retries at once while the files are on the device, and otherwise asks for the video again. */
-function FailureNotice({ reel, reason }: { reel: Reel; reason: string }): ReactElement {
+function FailureNotice({ reel, reason }: { reel: Reel; reason: RefusalReason }): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const findReelFiles = useFindReelFiles();
