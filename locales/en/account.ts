@@ -20,5 +20,3 @@ export const account = {
   signOutNow: 'Sign out now',
   deleted: 'Your account has been deleted.',
 };
-
-export const accountRefusals = {};

@@ -101,5 +101,3 @@ export const legal = {
     ],
   },
 };
-
-export const legalRefusals = {};

@@ -13,5 +13,3 @@ export const profile = {
     'Your bills and saved items stay in your account. Drafts and offline copies are removed from this phone.',
   signOutConfirm: 'Yes, sign out',
 };
-
-export const profileRefusals = {};
