@@ -3,12 +3,23 @@ const { Agent } = require('node:http');
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
 const NodeXMLHttpRequest = require('xhr2');
 
+const { recordRequest, removeAllTargets } = require('./listenChannels');
+
 // A reused connection fails when the emulator has closed it, and xhr2 does not retry.
 NodeXMLHttpRequest.nodejsSet({ httpAgent: new Agent({ keepAlive: false }) });
 
-/** xhr2 logs a warning for the empty body that Firestore sends with each GET request. */
 class XMLHttpRequest extends NodeXMLHttpRequest {
+  open(method, url, ...options) {
+    this.requestUrl = new URL(url);
+    super.open(method, url, ...options);
+  }
+
   send(body) {
+    const { pathname, searchParams } = this.requestUrl;
+    // The channel has to stay open until `removeAllTargets`.
+    if (searchParams.get('TYPE') === 'terminate') return;
+    if (body && pathname.endsWith('/Listen/channel')) recordRequest(this, this.requestUrl, body);
+    // xhr2 logs a warning for the empty body that Firestore sends with each GET request.
     super.send(body || undefined);
   }
 }
@@ -28,6 +39,10 @@ module.exports = class NativeEnvironment extends ReactNativeEnvironment {
       this.timers.add(timer);
       return timer;
     };
+  }
+
+  async handleTestEvent({ name }) {
+    if (name === 'test_done') await removeAllTargets();
   }
 
   async teardown() {
