@@ -80,6 +80,7 @@ function createNativeProject(platform, testPatterns, { watchPlugins, ...preset }
 
 const COMPONENT_PATTERN = '!(tests)/**/*.test.tsx';
 const ACCEPTANCE_PATTERN = 'tests/acceptance/**/*.test.{ts,tsx}';
+const SPECIFICATION_PATTERN = 'tests/acceptance/specification/*.test.ts';
 
 module.exports = {
   // The emulators need a core of their own, but workers also spend time waiting for them.
@@ -90,6 +91,6 @@ module.exports = {
     createNodeProject('rules', 'tests/rules/**/*.test.ts'),
     createNodeProject('functions', 'tests/functions/**/*.test.ts'),
     createNativeProject('ios', [ACCEPTANCE_PATTERN, COMPONENT_PATTERN], iosPreset),
-    createNativeProject('android', [ACCEPTANCE_PATTERN], androidPreset),
+    createNativeProject('android', [SPECIFICATION_PATTERN], androidPreset),
   ],
 };

@@ -27,56 +27,6 @@ beforeEach(async () => {
   [owner, shopper] = await Promise.all([createTestStoreOwner(), createTestUser()]);
 });
 
-describe('8. Bill round trip', () => {
-  it('shows a total of 218 in this month’s group after a bill of 2 × 100 with tax 18', async () => {
-    await renderApp({ signedInAs: owner, path: '/owner/bills/new' });
-    await fillField('Shopper’s bill code', shopper.user.billCode.toLowerCase());
-    await screen.findByText('Sending to Asha');
-    await typeItem('Butter croissant', '2', '100');
-    fireEvent.press(screen.getByRole('radio', { name: 'Amount' }));
-    await fillField('Tax amount', '18');
-    await pressButton('Send bill · ₹218.00');
-    await screen.findByRole('heading', { name: 'Bill #1' });
-
-    await renderApp({ signedInAs: shopper, path: '/bills' });
-
-    await expectMonthTotal(owner.store, 218);
-    expect(screen.getByRole('button', { name: /^Corner Bakery · ₹218/ })).toBeOnTheScreen();
-  });
-});
-
-describe('9. Void bill', () => {
-  it('drops the month total by 218 when the bill is voided within 24 h', async () => {
-    await sendBill(owner, shopper, { tax: 40 });
-    await sendBill(owner, shopper);
-    await renderApp({ signedInAs: owner, path: '/owner/bills' });
-    await screen.findByText('₹458');
-
-    await pressButton(/^Asha · ₹218/);
-    await pressButton('Void bill');
-    await pressButton('Yes, void it');
-    await screen.findByText(/The store voided this bill/);
-
-    await renderApp({ signedInAs: shopper, path: '/bills' });
-    await expectMonthTotal(owner.store, 240);
-    expect(screen.getByRole('button', { name: /^Corner Bakery · ₹218 · Void/ })).toBeOnTheScreen();
-  });
-});
-
-describe('10. Insights minimum', () => {
-  it('asks for more bills with 2 in the period, and shows generated text with a 3rd', async () => {
-    await sendBill(owner, shopper);
-    await sendBill(owner, shopper);
-    await renderApp({ signedInAs: shopper, path: '/bills' });
-    await screen.findByText('Add more bills to see insights');
-
-    await sendBill(owner, shopper);
-
-    expect(await screen.findByText('Written by AI')).toBeOnTheScreen();
-    expect(screen.getByText(/^100% went on food.*₹654.*Corner Bakery/)).toBeOnTheScreen();
-  });
-});
-
 describe('Create Bill', () => {
   it('sends a two-item bill from the catalogue in 5 taps from My Store, scan included', async () => {
     const storeId = owner.store.id;

@@ -1,22 +1,21 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import type * as Linking from 'expo-linking';
 
 import { setReaction } from '@/api/reactions/reactions';
 import { buildOfferListing } from '@/domain/listings/buildListing';
-import { getListingId, type ListingType } from '@/domain/listings/listing';
+import type { ListingType } from '@/domain/listings/listing';
 import { NEARBY_OFFER_PAGE_SIZE } from '@/domain/listings/offerFeed';
-import type { Offer } from '@/domain/offers/offer';
 import type { Store } from '@/domain/stores/store';
 import { MINUTE_MS } from '@/domain/time/durations';
+import { installAdjustableClock } from '@/tests/support/adjustableClock';
 import { getAdminFirestore } from '@/tests/support/adminSdk';
 import { buildOffer } from '@/tests/support/builders/offer';
 import { buildProduct } from '@/tests/support/builders/product';
 import { buildStore } from '@/tests/support/builders/store';
-import { registerCleanup } from '@/tests/support/cleanups';
 import { writeDocument } from '@/tests/support/documents';
 import { pressButton } from '@/tests/support/interactions';
-import { writeListings } from '@/tests/support/listings';
+import { publishOffer, waitForListing, writeListings } from '@/tests/support/listings';
 import { setNetworkType } from '@/tests/support/mocks/network';
 import { createFixedGoogleSignIn, renderApp } from '@/tests/support/renderApp';
 import { moveNorth } from '@/tests/support/testLocations';
@@ -26,49 +25,14 @@ import { waitUntil } from '@/tests/support/waitUntil';
 let store: Store;
 let shopper: TestUser;
 
-/** The store's product and offer have the store's ID. */
-async function waitForListing(type: ListingType, shouldExist = true): Promise<void> {
-  const reference = getAdminFirestore().collection('listings').doc(getListingId(type, store.id));
-  await waitUntil(async () => expect((await reference.get()).exists).toBe(shouldExist));
-}
-
 async function publishProduct(): Promise<void> {
   const product = buildProduct({ id: store.id, storeId: store.id });
   await writeDocument(getAdminFirestore(), 'products', product);
-  await waitForListing('product');
-}
-
-async function publishOffer(overrides: Partial<Offer>): Promise<void> {
-  const offer = buildOffer({ id: store.id, storeId: store.id, ...overrides });
-  await writeDocument(getAdminFirestore(), 'offers', offer);
-  await waitForListing('offer');
+  await waitForListing(store, 'product');
 }
 
 async function saveItem(type: ListingType): Promise<void> {
   await setReaction(shopper.backend, 'save', { type, sourceId: store.id }, true);
-}
-
-/**
- * Lets the test move the clock forward while it otherwise keeps running. `findBy…` would then
- * fast-forward it too, so these tests wait with `waitUntil`.
- */
-function installAdjustableClock(): void {
-  jest.useFakeTimers({
-    advanceTimers: true,
-    doNotFake: [
-      'nextTick',
-      'queueMicrotask',
-      'setImmediate',
-      'clearImmediate',
-      'performance',
-      'hrtime',
-    ],
-  });
-  registerCleanup(async () => void jest.useRealTimers());
-}
-
-async function pressWhenShown(name: string): Promise<void> {
-  fireEvent.press(await waitUntil(() => screen.getByRole('button', { name })));
 }
 
 beforeEach(async () => {
@@ -78,25 +42,12 @@ beforeEach(async () => {
 });
 
 describe('offers', () => {
-  it('Offer expiry: an offer whose endsAt is one minute from now is gone from Discover after it passes, and shows as expired in Saved', async () => {
-    installAdjustableClock();
-    await publishOffer({ discountText: 'Half price', endsAt: Date.now() + MINUTE_MS });
-    await saveItem('offer');
-    await renderApp({ signedInAs: shopper });
-    // Once in the offers strip, and once as the store card's badge.
-    await waitUntil(() => expect(screen.queryAllByText('Half price').length).toBe(2));
-
-    jest.advanceTimersByTime(MINUTE_MS);
-
-    await waitUntil(() => expect(screen.queryAllByText('Half price').length).toBe(0));
-    await pressWhenShown('Profile');
-    await pressWhenShown('Saved');
-    await waitUntil(() => screen.getByRole('button', { name: /^Half price .* Expired$/ }));
-  });
-
   it('shows a scheduled offer on Discover when it starts', async () => {
     installAdjustableClock();
-    await publishOffer({ discountText: 'Half price', startsAt: Date.now() + 10 * MINUTE_MS });
+    await publishOffer(store, {
+      discountText: 'Half price',
+      startsAt: Date.now() + 10 * MINUTE_MS,
+    });
     await renderApp({ signedInAs: shopper });
     await waitUntil(() => {
       expect(screen.getByText('Corner Bakery')).toBeOnTheScreen();
@@ -114,7 +65,7 @@ describe('offers', () => {
       buildOfferListing(buildOffer({ id: `${blockedStore.id}${index}` }), blockedStore),
     );
     await writeListings(blockedOffers);
-    await publishOffer({ discountText: 'Half price' });
+    await publishOffer(store, { discountText: 'Half price' });
     const signedInAs = await createTestUser({
       location: shopper.location,
       blockedStoreIds: [blockedStore.id],
@@ -207,7 +158,7 @@ describe('Saved', () => {
 
   it("lets the user remove a hidden store's product, which is no longer available", async () => {
     await getAdminFirestore().doc(`stores/${store.id}`).update({ status: 'hidden' });
-    await waitForListing('product', false);
+    await waitForListing(store, 'product', false);
     await renderApp({ signedInAs: shopper, path: '/saved' });
     await screen.findByText('No longer available');
 

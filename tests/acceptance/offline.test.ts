@@ -2,19 +2,27 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { writeSampleBills } from '@/dev/seed/billDocuments';
 import { filesStandIn } from '@/dev/standIns/filesStandIn';
 import { rebuildStoreListings } from '@/functions/src/listings/rebuildListings';
 import { setReaction } from '@/functions/src/reactions/setReaction';
 import { recentSearches } from '@/state/recentSearches';
 import { getAdminFirestore } from '@/tests/support/adminSdk';
-import { startBackendProxy } from '@/tests/support/backendProxy';
 import { buildProduct } from '@/tests/support/builders/product';
 import { buildInboxEntry } from '@/tests/support/builders/requirement';
 import { writeDocument } from '@/tests/support/documents';
 import { createHandlerContext } from '@/tests/support/handlerContext';
 import { pressButton } from '@/tests/support/interactions';
 import { setNetworkType } from '@/tests/support/mocks/network';
+import {
+  BILL_ROW,
+  cacheBills,
+  OFFLINE_MESSAGE,
+  openTab,
+  readStorage,
+  waitForBills,
+  waitUntilStored,
+  writeBills,
+} from '@/tests/support/offlineScreens';
 import { createFixedGoogleSignIn, renderApp } from '@/tests/support/renderApp';
 import {
   createTestStoreOwner,
@@ -24,20 +32,8 @@ import {
 } from '@/tests/support/testUsers';
 import { waitUntil } from '@/tests/support/waitUntil';
 
-const BILL_ROW = /^Corner Bakery · ₹200/;
-const OFFLINE_MESSAGE = /You’re offline. Connect to the internet/;
-
 let owner: TestStoreOwner;
 let shopper: TestUser;
-
-async function writeBills(billCount: number): Promise<void> {
-  const items = [{ name: 'Butter croissant', qty: 2, unitPrice: 100 }];
-  const bill = { store: owner.store, shopper: shopper.user, items, taxPercent: null };
-  await writeSampleBills(
-    getAdminFirestore(),
-    Array(billCount).fill({ ...bill, issuedAt: Date.now() }),
-  );
-}
 
 async function saveProduct(): Promise<void> {
   const firestore = getAdminFirestore();
@@ -48,61 +44,16 @@ async function saveProduct(): Promise<void> {
   await setReaction(createHandlerContext(firestore, shopper.user), reaction);
 }
 
-async function readStorage(): Promise<string> {
-  return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
-}
-
-function waitUntilStored(...texts: string[]): Promise<void> {
-  return waitUntil(async () => {
-    const storedText = await readStorage();
-    expect(texts.filter((text) => !storedText.includes(text))).toEqual([]);
-  });
-}
-
-async function openTab(name: RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('tab', { name }));
-}
-
-function waitForBills(billCount: number): Promise<void> {
-  return waitUntil(() =>
-    expect(screen.getAllByRole('button', { name: BILL_ROW })).toHaveLength(billCount),
-  );
-}
-
-/** Opens Bills online, through a proxy, and waits until the bills and totals are stored. */
-async function cacheBills(options: Parameters<typeof renderApp>[0] = {}) {
-  const setBackendMode = await startBackendProxy();
-  const app = await renderApp({ signedInAs: shopper, path: '/bills', ...options });
-  await waitUntilStored('Butter croissant', 'recentSummaries');
-  return { ...app, setBackendMode };
-}
-
 beforeEach(async () => {
   owner = await createTestStoreOwner();
   shopper = await createTestUser({ location: owner.location });
-  await writeBills(3);
+  await writeBills(owner, shopper, 3);
 });
 
 describe('offline', () => {
-  it('with the device offline, opening the app shows cached Bills with the Offline banner and disables Post requirement', async () => {
-    const { restartApp, setBackendMode } = await cacheBills();
-    setNetworkType('NONE');
-    setBackendMode('refuse');
-
-    await restartApp();
-
-    await openTab(/Bills/);
-    await waitForBills(3);
-    expect(screen.getByText('Offline')).toBeOnTheScreen();
-    expect(screen.getAllByText('₹600').length).toBeGreaterThan(0);
-    await openTab(/Requests/);
-    expect(await screen.findByRole('button', { name: 'Post requirement' })).toBeDisabled();
-    expect(screen.getByText(OFFLINE_MESSAGE)).toBeOnTheScreen();
-  });
-
   it('opens Discover, Saved and a bill while the backend hangs, before Auth has started', async () => {
     await saveProduct();
-    const { restartApp, setBackendMode } = await cacheBills();
+    const { restartApp, setBackendMode } = await cacheBills(shopper);
     await openTab(/Discover/);
     router.push('/saved');
     await waitUntilStored('lastNearbyStores', 'savedAt');
@@ -124,7 +75,7 @@ describe('offline', () => {
 
   it('shows cached data with an error while the backend refuses, and loads on retry', async () => {
     await saveProduct();
-    const { restartApp, setBackendMode } = await cacheBills();
+    const { restartApp, setBackendMode } = await cacheBills(shopper);
     router.push('/saved');
     await waitUntilStored('savedAt');
     setBackendMode('refuse');
@@ -142,11 +93,11 @@ describe('offline', () => {
   });
 
   it('shows a new bill by itself when the network returns', async () => {
-    const { restartApp } = await cacheBills();
+    const { restartApp } = await cacheBills(shopper);
     setNetworkType('NONE');
     await restartApp('/bills');
     await screen.findByText('Offline');
-    await writeBills(4);
+    await writeBills(owner, shopper, 4);
 
     setNetworkType('WIFI');
 
@@ -174,7 +125,7 @@ describe('offline', () => {
   it('keeps nothing of a user who signed out, on screen or in storage', async () => {
     const nextUser = await createTestUser();
     const googleSignIn = createFixedGoogleSignIn(nextUser.googleAccount);
-    await cacheBills({ services: { googleSignIn } });
+    await cacheBills(shopper, { services: { googleSignIn } });
     recentSearches.setValue(['croissant']);
     router.push('/profile');
     await pressButton('Sign out');

@@ -1,94 +1,22 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { generateDocumentId } from '@/api/core/writes';
-import { fetchFirstValue } from '@/api/core/subscriptions';
-import { getInboxQuery } from '@/api/requirements/inbox';
-import { createReply } from '@/api/requirements/replies';
-import { createRequirement } from '@/api/requirements/requirements';
 import { MAX_ACTIVE_REQUIREMENT_COUNT } from '@/domain/requirements/requirement';
 import { getAdminFirestore } from '@/tests/support/adminSdk';
 import { buildProduct } from '@/tests/support/builders/product';
-import { buildRequirementDraft } from '@/tests/support/builders/requirement';
 import { writeDocument } from '@/tests/support/documents';
 import { fillField, pressButton } from '@/tests/support/interactions';
 import { renderApp } from '@/tests/support/renderApp';
-import { moveNorth } from '@/tests/support/testLocations';
 import {
-  createTestStoreOwner,
-  createTestUser,
-  type TestStoreOwner,
-  type TestUser,
-} from '@/tests/support/testUsers';
+  createOpenRequirement,
+  postRequirement,
+  readRequirements,
+  REQUIREMENT_TEXT,
+  sendReply,
+} from '@/tests/support/requirementScreens';
+import { moveNorth } from '@/tests/support/testLocations';
+import { createTestStoreOwner, createTestUser } from '@/tests/support/testUsers';
 import { waitUntil } from '@/tests/support/waitUntil';
-
-const { text: TEXT } = buildRequirementDraft();
-
-async function postRequirement({ backend, location }: TestUser): Promise<string> {
-  const draft = buildRequirementDraft({ id: generateDocumentId(backend), ...location });
-  return (await createRequirement(backend, draft)).id;
-}
-
-async function readInboxTexts({ backend, store }: TestStoreOwner): Promise<string[]> {
-  const entries = await fetchFirstValue(getInboxQuery(backend, store.id, 'pending', 20).subscribe);
-  return entries.map(({ text }) => text);
-}
-
-async function readRequirements({ userId }: TestUser) {
-  const query = getAdminFirestore().collection('requirements').where('userId', '==', userId);
-  return (await query.orderBy('createdAt', 'desc').get()).docs.map((snapshot) => snapshot.data());
-}
-
-/** A shopper whose requirement has reached the one food store near them. */
-async function createOpenRequirement() {
-  const shopper = await createTestUser();
-  const owner = await createTestStoreOwner({ location: moveNorth(shopper.location, 2) });
-  const requirementId = await postRequirement(shopper);
-  await waitUntil(async () => expect(await readInboxTexts(owner)).toEqual([TEXT]));
-  // A reply shows its store's listing, which another trigger writes.
-  const listing = getAdminFirestore().doc(`listings/store_${owner.store.id}`);
-  await waitUntil(async () => expect((await listing.get()).exists).toBe(true));
-  return { shopper, owner, requirementId };
-}
-
-function sendReply({ backend, store }: TestStoreOwner, requirementId: string): Promise<void> {
-  const details = { message: 'Ready by six.', price: 900, availability: 'limited' } as const;
-  return createReply(backend, { ...details, requirementId, storeId: store.id, currency: 'INR' });
-}
-
-it('6. Nearby requirement: only food stores within 5 km see it in their inbox', async () => {
-  const shopper = await createTestStoreOwner({ category: 'food' });
-  const [inside, outside, otherCategory] = await Promise.all([
-    createTestStoreOwner({ category: 'food', location: moveNorth(shopper.location, 4.9) }),
-    createTestStoreOwner({ category: 'food', location: moveNorth(shopper.location, 5.1) }),
-    createTestStoreOwner({ category: 'fashion', location: moveNorth(shopper.location, 1) }),
-  ]);
-  await renderApp({ signedInAs: shopper, path: '/requests' });
-
-  await screen.findByText('No requests yet');
-  await pressButton('Post requirement');
-  await fillField('What you need', TEXT);
-  await pressButton('Food');
-  await pressButton('Post requirement');
-
-  await screen.findByText('Food · sent to 1 store within 5 km');
-  const inboxes = await Promise.all([inside, outside, otherCategory, shopper].map(readInboxTexts));
-  expect(inboxes).toEqual([[TEXT], [], [], []]);
-});
-
-it('7. Reply state: a reply makes it answered with a replyCount of 1, and a second is refused', async () => {
-  const { shopper, owner, requirementId } = await createOpenRequirement();
-  await renderApp({ signedInAs: owner, path: '/owner/inbox' });
-
-  await pressButton('Write a reply');
-  await fillField('Message', 'We can bake one by six.');
-  await fillField('Price in INR', '1,250');
-  await pressButton('Send reply');
-
-  await waitUntil(async () =>
-    expect(await readRequirements(shopper)).toMatchObject([{ status: 'answered', replyCount: 1 }]),
-  );
-  await expect(sendReply(owner, requirementId)).rejects.toMatchObject({ reason: 'reply_denied' });
-});
 
 it('shows a reply on the open request as it arrives', async () => {
   const { shopper, owner, requirementId } = await createOpenRequirement();
@@ -179,7 +107,7 @@ it('delivers a requirement with a photo to the store whose profile it was sent f
   const { services } = await renderApp({ signedInAs: shopper, path: `/store/${owner.store.id}` });
 
   await pressButton('Send requirement to this store');
-  await fillField('What you need', TEXT);
+  await fillField('What you need', REQUIREMENT_TEXT);
   await pressButton('Choose photo');
   await screen.findByLabelText('Remove photo 1');
   await pressButton('Post requirement');
@@ -202,8 +130,8 @@ it('closes a requirement and posts it again as a new one', async () => {
 
   await waitUntil(async () =>
     expect(await readRequirements(shopper)).toMatchObject([
-      { text: TEXT, status: 'open' },
-      { text: TEXT, status: 'closed' },
+      { text: REQUIREMENT_TEXT, status: 'open' },
+      { text: REQUIREMENT_TEXT, status: 'closed' },
     ]),
   );
 });

@@ -8,7 +8,7 @@ export type ProxyMode = 'forward' | 'hang' | 'refuse';
 
 /**
  * Routes the clients that the test creates from now on through loopback proxies of the emulators.
- * Returns the function that sets the mode, which also closes the open connections.
+ * Returns the function that sets the mode, which also stalls or closes the open connections.
  */
 export async function startBackendProxy(): Promise<(mode: ProxyMode) => void> {
   const { host, ports } = testBackend.getEmulatorAddress();
@@ -22,7 +22,8 @@ export async function startBackendProxy(): Promise<(mode: ProxyMode) => void> {
 
   function setMode(newMode: ProxyMode): void {
     mode = newMode;
-    sockets.forEach((socket) => socket.destroy());
+    // A client that reused a destroyed connection would fail at once, and not hang.
+    sockets.forEach((socket) => (newMode === 'hang' ? socket.unpipe() : socket.destroy()));
   }
 
   async function startServer(targetPort: number): Promise<number> {
