@@ -5,12 +5,14 @@ import { type LiveQueryOptions, watchDocuments } from '@/api/core/subscriptions'
 import { watchPrivateDocument } from '@/api/core/watchPrivateDocument';
 import { commitWrites } from '@/api/core/writes';
 import {
-  ENTRY_RETENTION_MS,
   type InboxEntry,
   inboxEntrySchema,
   type InboxFilter,
 } from '@/domain/requirements/inboxEntry';
+import { DAY_MS } from '@/domain/time/durations';
 import type { Backend } from '@/services/backend/types';
+
+const REPLY_RATE_PERIOD_MS = 30 * DAY_MS;
 
 const FILTER_FIELDS: Record<InboxFilter, Partial<InboxEntry>> = {
   pending: { isReplied: false, isActive: true, isDismissed: false },
@@ -61,7 +63,7 @@ export async function fetchReplyRate(
   storeId: string,
   now: number,
 ): Promise<number | null> {
-  const isRecent = where('createdAt', '>', new Date(now - ENTRY_RETENTION_MS));
+  const isRecent = where('createdAt', '>', new Date(now - REPLY_RATE_PERIOD_MS));
   const countEntries = (isReplied: boolean): Promise<number> =>
     fetchCount(backend, query(queryEntries(backend, storeId, { isReplied }), isRecent));
   const [repliedCount, otherCount] = await Promise.all([countEntries(true), countEntries(false)]);

@@ -4,9 +4,6 @@ import { currencySchema, idSchema, timestampSchema } from '@/domain/documents/fi
 import { amountSchema } from '@/domain/money/amount';
 import { categorySchema } from '@/domain/stores/category';
 
-/** Counted from `createdAt`. An unread notification is kept until it has been read. */
-export const NOTIFICATION_RETENTION_DAYS = 90;
-
 const baseNotificationSchema = z.object({
   id: idSchema,
   /** The recipient. */

@@ -3,14 +3,9 @@ import * as z from 'zod';
 import { idSchema } from '@/domain/documents/fields';
 import { getDistanceKm } from '@/domain/geo/coordinates';
 import { isStoreVisible, type Store } from '@/domain/stores/store';
-import { DAY_MS } from '@/domain/time/durations';
 
 import { distanceBandSchema, getDistanceBandKm } from './distanceBand';
 import { isRequirementActive, type Requirement, requirementSchema } from './requirement';
-
-/** Counted from `expiresAt`. The reply rate covers the same period, from `createdAt`. */
-export const ENTRY_RETENTION_DAYS = 30;
-export const ENTRY_RETENTION_MS = ENTRY_RETENTION_DAYS * DAY_MS;
 
 /** What one store sees of a requirement. No field identifies or locates the author. */
 export const inboxEntrySchema = requirementSchema
@@ -77,7 +72,6 @@ export function getExpectedEntry(state: EntryState): InboxEntry | null {
   const isActive = isRequirementActive(requirement, now);
   const isReplied = requirement.replyStoreIds.includes(store.id);
   if (storedEntry && !isActive) return { ...storedEntry, isActive, isReplied };
-  if (now >= requirement.expiresAt + ENTRY_RETENTION_MS) return null;
   if (!isReplied && !(isActive && reachesStore(requirement, store, blockedStoreIds))) return null;
 
   const { targetBandKm: distanceBandKm = getDistanceBandKm(requirement, store) } = requirement;

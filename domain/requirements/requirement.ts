@@ -55,7 +55,7 @@ export const requirementSchema = requirementDraftSchema.omit({ expiryDays: true 
   status: statusSchema,
   replyStoreIds: z.array(idSchema),
   replyCount: z.number().int(),
-  /** The number of inbox entries, purged ones included. It is still rising until `isFanOutComplete`. */
+  /** The number of inbox entries. It is still rising until `isFanOutComplete`. */
   reachedStoreCount: z.number().int(),
   isFanOutComplete: z.boolean(),
   ...moderationFields,

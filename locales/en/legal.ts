@@ -1,6 +1,3 @@
-import { NOTIFICATION_RETENTION_DAYS } from '@/domain/notifications/notification';
-import { ENTRY_RETENTION_DAYS } from '@/domain/requirements/inboxEntry';
-
 export const legal = {
   consent: 'By continuing you accept the terms and privacy policy.',
   contactSupport: 'Contact support',
@@ -64,10 +61,6 @@ export const legal = {
       {
         heading: 'Who else handles it',
         body: 'Google Firebase runs sign-in, the database and the server. Photos and videos are in Shopstroll’s file storage, where anyone with a file’s link can open it. The AI runs on a service that Shopstroll chooses. Apple or Google draws the map. There are no ads and no analytics, and your data is not sold.',
-      },
-      {
-        heading: 'How long we keep it',
-        body: `A store’s copy of your requirement is deleted ${ENTRY_RETENTION_DAYS} days after the requirement’s expiry date. Activity that you have read is deleted when it is ${NOTIFICATION_RETENTION_DAYS} days old. Your own requests, their replies and your bills stay until you delete your account.`,
       },
       {
         heading: 'On your phone',

@@ -1,5 +1,3 @@
-import { ENTRY_RETENTION_DAYS } from '@/domain/requirements/inboxEntry';
-
 export const requirements = {
   post: 'Post requirement',
   sendToStore: 'Send requirement to this store',
@@ -93,7 +91,7 @@ export const requirements = {
       },
       replied: {
         title: 'No replies *yet*',
-        message: `You can edit a reply while its request is open. It stays here until ${ENTRY_RETENTION_DAYS} days after the request expires.`,
+        message: 'Requests you answer are kept here, and you can edit a reply while they’re open.',
       },
       dismissed: {
         title: 'Nothing *dismissed*',

@@ -3,7 +3,7 @@ import type { Firestore, Query } from 'firebase-admin/firestore';
 const PAGE_SIZE = 500;
 
 /** Uses no transaction, whose size limit a page of heavily indexed documents would exceed. */
-export async function deleteMatches(query: Query): Promise<void> {
+async function deleteMatches(query: Query): Promise<void> {
   while (true) {
     const { docs } = await query.select().limit(PAGE_SIZE).get();
     const writer = query.firestore.bulkWriter();

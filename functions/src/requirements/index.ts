@@ -9,21 +9,17 @@ import {
 } from '@/domain/requirements/endpoints';
 import { ACTIVE_STATUSES } from '@/domain/requirements/requirement';
 
-import { purgeNotifications } from '../notifications/purgeNotifications';
 import { createServerContext } from '../platform/admin';
 import { defineCallable } from '../platform/callable';
 import { closeRequirement } from './closeRequirement';
 import { createRequirement } from './createRequirement';
 import { expireRequirements } from './expireRequirements';
-import { purgeInboxEntries } from './purgeInboxEntries';
 import { syncReply } from './syncReply';
 import { syncRequirement } from './syncRequirement';
 import { syncStoreInbox } from './syncStoreInbox';
 import { widenRequirement } from './widenRequirement';
 
-const TIMEOUT_SECONDS = 540;
-const TRIGGER_OPTIONS = { retry: true, timeoutSeconds: TIMEOUT_SECONDS };
-const PURGE_OPTIONS = { schedule: 'every 60 minutes', timeoutSeconds: TIMEOUT_SECONDS };
+const TRIGGER_OPTIONS = { retry: true, timeoutSeconds: 540 };
 const STORE_REACH_FIELDS = ['lat', 'lng', 'category', 'status', 'moderationStatus'];
 
 /** A creation and a deletion change every field. */
@@ -72,6 +68,4 @@ export const requirementFunctions = {
   expireRequirements: onSchedule('every 5 minutes', () =>
     expireRequirements(createServerContext()),
   ),
-  purgeInboxEntries: onSchedule(PURGE_OPTIONS, () => purgeInboxEntries(createServerContext())),
-  purgeNotifications: onSchedule(PURGE_OPTIONS, () => purgeNotifications(createServerContext())),
 };
