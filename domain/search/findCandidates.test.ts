@@ -1,9 +1,15 @@
+import fc from 'fast-check';
+
+import { sortByDistance } from '@/domain/geo/nearest';
+import { offsetCoordinates } from '@/domain/geo/viewport';
 import {
   buildSearchableOffer,
   buildSearchableProduct,
   buildSearchableStore,
   buildStoreAt,
+  SEARCH_AREA,
 } from '@/tests/support/builders/searchableListing';
+import { buildStore } from '@/tests/support/builders/store';
 import { createMemoryListingIndex } from '@/tests/support/memoryListingIndex';
 import {
   buildSearchRequest,
@@ -96,7 +102,7 @@ describe('with more matches than one search reads', () => {
 
     await searchListings(index, buildSearchRequest('mug'), Date.now());
 
-    expect(index.takeUsage().readCount).toBeLessThan(120);
+    expect(index.takeUsage().readCount).toBeLessThan(200);
   });
 
   it('reads about one page of a near store with a large catalogue', async () => {
@@ -117,6 +123,32 @@ describe('with more matches than one search reads', () => {
     ];
 
     expect((await findTitles(listings, 'mug'))[0]).toBe('Expected mug');
+  });
+
+  it('finds the nearest of 20 stores that each have 15 matches', async () => {
+    const offsetKm = fc.integer({ min: -3500, max: 3500 }).map((meters) => meters / 1000);
+    const offsets = fc.array(fc.noBias(fc.tuple(offsetKm, offsetKm)), {
+      minLength: 20,
+      maxLength: 20,
+    });
+
+    const property = fc.asyncProperty(offsets, async (storeOffsets) => {
+      const stores = storeOffsets.map(([eastKm, northKm], index) =>
+        buildStore({
+          id: `store${index}`,
+          ...offsetCoordinates(SEARCH_AREA.center, eastKm, northKm),
+        }),
+      );
+      const listings = stores.flatMap((store) =>
+        buildListings(15, () => buildSearchableProduct('Mug', {}, store)),
+      );
+
+      const { hits } = await runSearch(listings, 'mug');
+
+      const [nearestStore] = sortByDistance(stores, SEARCH_AREA.center);
+      expect(hits.map(({ storeId }) => storeId)).toContain(nearestStore?.id);
+    });
+    await fc.assert(property, { numRuns: 15 });
   });
 
   it('reports that there is more when it skips the rest of a catalogue', async () => {

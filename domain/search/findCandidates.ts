@@ -21,11 +21,9 @@ const MAX_COMMON_TOKEN_COUNT = 3;
 const NEAREST_COUNTS: Record<ResultType, number> = { product: 20, store: 10, offer: 10 };
 /** Reading all of a scope's matches is cheaper than rings, up to this multiple of those needed. */
 const FULL_READ_FACTOR = 3;
-/** Multiples of the page size: the most that one ring query returns, and that all rings read. */
+/** The most that one ring query returns, as a multiple of the page size. */
 const RING_LIMIT_FACTOR = 1.5;
-const RING_READ_FACTOR = 5;
-/** Replaces `RING_READ_FACTOR` where the rings must read past listings that the user filters out. */
-const MAX_FILTERED_READ_COUNT = 400;
+const MAX_RING_READ_COUNT = 400;
 
 interface SearchContext {
   index: ListingIndex;
@@ -84,12 +82,6 @@ function createRingReader(
   };
 }
 
-function getMaxRingReadCount(request: SearchRequest, pageSize: number): number {
-  const { filters, blockedStoreIds, pageCount } = request;
-  const isFiltered = filters.isInStock || filters.isOpenNow || blockedStoreIds.length > 0;
-  return isFiltered ? MAX_FILTERED_READ_COUNT * pageCount : pageSize * RING_READ_FACTOR;
-}
-
 /** Reads at least the nearest `pageSize` matches, past any listings that the filters reject. */
 async function readNearestMatches(
   context: SearchContext,
@@ -106,7 +98,7 @@ async function readNearestMatches(
     area: request.area,
     pageSize,
     isMatch: (listing) => matchesRequest(listing, request, now),
-    maxReadCount: getMaxRingReadCount(request, pageSize),
+    maxReadCount: MAX_RING_READ_COUNT * request.pageCount,
   });
   return { listings: [...items, ...(nextCursor?.candidates ?? [])], hasMore: nextCursor !== null };
 }
