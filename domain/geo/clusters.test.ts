@@ -50,6 +50,12 @@ describe('getZoomTarget', () => {
     expect(target?.radiusKm).toBeGreaterThan(1);
   });
 
+  it('returns a view for a cell of any size', () => {
+    const cell = { ...CENTER, spreadKm: 0.001 };
+
+    expect(getZoomTarget({ position: CENTER, items: [cell] })).not.toBeNull();
+  });
+
   it('returns null for items that share one position', () => {
     expect(getZoomTarget({ position: CENTER, items: [CENTER, CENTER] })).toBeNull();
   });

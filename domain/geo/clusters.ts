@@ -71,7 +71,10 @@ export function clusterItems<T extends Coordinates>(
   });
 }
 
-/** Returns the view that separates the cluster's items, or `null` when they share one position. */
+/**
+ * Returns the view that separates the cluster's items, or `null` when they share one position. An
+ * item with `spreadKm` is a counted cell, whose documents load only in a closer view.
+ */
 export function getZoomTarget({
   position,
   items,
@@ -79,6 +82,7 @@ export function getZoomTarget({
   const spreadKm = Math.max(
     ...items.map((item) => getDistanceKm(position, item) + (item.spreadKm ?? 0)),
   );
-  if (spreadKm < MIN_SPREAD_KM) return null;
-  return { center: position, radiusKm: spreadKm * ZOOM_TARGET_MARGIN };
+  const hasCell = items.some((item) => item.spreadKm !== undefined);
+  if (spreadKm < MIN_SPREAD_KM && !hasCell) return null;
+  return { center: position, radiusKm: Math.max(spreadKm, MIN_SPREAD_KM) * ZOOM_TARGET_MARGIN };
 }

@@ -86,11 +86,14 @@ describe('findMapContent', () => {
     });
   });
 
-  it('returns 150 documents at one position in a view of building size', async () => {
-    const { items } = await loadMap(buildDocumentsAtCenter(150), { ...AREA, radiusKm: 0.05 });
+  it.each([150, 160])(
+    'returns 150 of %d documents at one position in a view of building size',
+    async (count) => {
+      const { items } = await loadMap(buildDocumentsAtCenter(count), { ...AREA, radiusKm: 0.05 });
 
-    expect(items).toHaveLength(150);
-  });
+      expect(items).toHaveLength(150);
+    },
+  );
 
   it('makes at most 31 reads for the whole area in a city of 20,000 documents', async () => {
     const source = createMemoryRangeReader(

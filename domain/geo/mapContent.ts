@@ -13,7 +13,7 @@ import { getEnclosingCircle, type Viewport } from './viewport';
 export const CELL_COUNT_LIMIT = 1000;
 /** More documents than this in one cell would be clustered into a number, so they are not read. */
 const MAX_SPARSE_CELL_COUNT = 3;
-/** Zooming cannot separate the documents of one building, so a view this small reads more. */
+/** Zooming cannot separate the documents of one building, so a view this small is never counted. */
 const BUILDING_RADIUS_KM = 0.1;
 const MAX_BUILDING_DOCUMENT_COUNT = 150;
 
@@ -27,11 +27,11 @@ export interface CountedCell extends MapCell {
   count: number;
 }
 
-/** Each document in view is either in `items` or counted in one of `cells`. */
+/** Each document in view is either in `items` or counted in one of `cells`, up to the limits. */
 export interface MapContent<T> {
   items: T[];
   cells: CountedCell[];
-  /** The circle in which `items` has every document of the area; `null` when cells were counted. */
+  /** The circle in which `items` has every document of the area, or `null` if it lacks some. */
   completeArea: Circle | null;
 }
 
@@ -81,13 +81,13 @@ export async function findMapContent<T>(
   }
 
   const ranges = getCoveringRanges(containsCircle(view, area) ? area : view);
-  const limit =
-    view.radiusKm <= BUILDING_RADIUS_KM ? MAX_BUILDING_DOCUMENT_COUNT : MAX_MARKER_COUNT;
-  if ((await source.countRanges(ranges, limit + 1)) > limit) {
-    return findCellContent(source, getMapCells(area, viewport));
-  }
+  const isBuildingView = view.radiusKm <= BUILDING_RADIUS_KM;
+  const limit = isBuildingView ? MAX_BUILDING_DOCUMENT_COUNT : MAX_MARKER_COUNT;
+  const isComplete = (await source.countRanges(ranges, limit + 1)) <= limit;
+  if (!isComplete && !isBuildingView) return findCellContent(source, getMapCells(area, viewport));
+
   const { items } = await source.readRanges({ ranges, after: null, limit });
-  return { items, cells: [], completeArea: view };
+  return { items, cells: [], completeArea: isComplete ? view : null };
 }
 
 /** Returns `cells` without the counts of `documents`, which the map shows individually. */
