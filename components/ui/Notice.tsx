@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -18,7 +19,7 @@ interface NoticeProps {
   className?: string;
 }
 
-/** A tinted line of status, with an optional action. Screen readers announce a `danger` one. */
+/** A tinted line of status, with an optional action. Screen readers announce a problem. */
 export function Notice({
   icon,
   title,
@@ -27,7 +28,8 @@ export function Notice({
   action,
   className,
 }: NoticeProps): ReactElement {
-  useAnnouncement(tone === 'danger' ? (message ?? title) : undefined);
+  const isAnnounced = useIsFocused() && (tone === 'danger' || tone === 'warning');
+  useAnnouncement(isAnnounced ? [title, message].filter(Boolean).join('. ') : undefined);
 
   return (
     <View

@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactElement, useEffect } from 'react';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { hideToast, useToastState } from '@/hooks/core/useToast';
@@ -9,7 +9,6 @@ import { hideToast, useToastState } from '@/hooks/core/useToast';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { useAnnouncement } from './useAnnouncement';
 
 const DURATIONS_MS = { success: 3000, error: 6000 };
 
@@ -17,10 +16,11 @@ const DURATIONS_MS = { success: 3000, error: 6000 };
 export function ToastHost(): ReactElement | null {
   const toast = useToastState((state) => state.toast);
   const { top } = useSafeAreaInsets();
-  useAnnouncement(toast?.message);
 
   useEffect(() => {
     if (!toast) return;
+    // Unlike `useAnnouncement`, this also speaks a repeated message.
+    AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(hideToast, DURATIONS_MS[toast.tone]);
     return () => clearTimeout(timer);
   }, [toast]);
