@@ -167,7 +167,7 @@ describe('the persisted cache', () => {
     const scope = { party: 'userId', partyId: 'shopper', filter: null } as const;
     const page = { items: Array(5000).fill(buildBill()), nextCursor: null };
     const filters = { category: null, isOpenNow: false };
-    await loadQuery(queryClient, [...billKeys.allOlder, scope, 5000], page);
+    await loadQuery(queryClient, billKeys.older(scope, 5000), page);
     await loadQuery(queryClient, nearbyStoreKeys.list(storeList.area, filters), storeList);
     await loadQuery(queryClient, BILLS_KEY, billPage);
 

@@ -17,5 +17,5 @@ export const browserFiles: Files = {
   },
   shareFile: async ({ uri }) => downloadFile(uri),
 
-  removeExportFiles: () => undefined,
+  removeExportFiles: () => Promise.resolve(),
 };

@@ -5,5 +5,5 @@ export const filesStandIn: Files = {
   pickFile: async () => null,
   shareText: () => Promise.resolve(),
   shareFile: () => Promise.resolve(),
-  removeExportFiles: () => undefined,
+  removeExportFiles: () => Promise.resolve(),
 };

@@ -55,7 +55,7 @@ export function useSessionLifecycle(queryClient: QueryClient): Session {
       await activateAccountStorage(userId);
       await loadAccountValues(userId);
       queryClient.clear();
-      if (userId === null) return files.removeExportFiles();
+      if (userId === null) return files.removeExportFiles().catch(console.warn);
       const storage = createAccountStorage(userId);
       stopPersistence = await startQueryPersistence(queryClient, storage, PERSISTED_DATA_FORMATS);
     }

@@ -32,5 +32,5 @@ export const files: Files = {
 
   shareFile: ({ uri, mimeType }) => shareAsync(uri, { mimeType }),
 
-  removeExportFiles,
+  removeExportFiles: async () => removeExportFiles(),
 };

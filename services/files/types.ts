@@ -13,5 +13,5 @@ export interface Files {
   /** Offers a local file to the share sheet. */
   shareFile(file: { uri: string; mimeType: string }): Promise<void>;
   /** Deletes the device's copies of the shared text files and printed PDFs. */
-  removeExportFiles(): void;
+  removeExportFiles(): Promise<void>;
 }

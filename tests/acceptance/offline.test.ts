@@ -142,7 +142,7 @@ describe('offline', () => {
   });
 
   it('removes the exported files at sign-out', async () => {
-    const files = { ...filesStandIn, removeExportFiles: jest.fn() };
+    const files = { ...filesStandIn, removeExportFiles: jest.fn(filesStandIn.removeExportFiles) };
     await renderApp({ signedInAs: shopper, path: '/profile', services: { files } });
     await pressButton('Sign out');
 

@@ -3,7 +3,6 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { setFollow } from '@/api/follows/follows';
 import { setReaction } from '@/api/reactions/reactions';
 import { MINUTE_MS } from '@/domain/time/durations';
-
 import { installAdjustableClock, pressWhenShown } from '@/tests/support/adjustableClock';
 import {
   getShopNames,
