@@ -11,6 +11,7 @@ import { mergeClassNames } from '@/components/ui/mergeClassNames';
 import { Text } from '@/components/ui/Text';
 import { ThemeScope, useScopeScheme } from '@/components/ui/ThemeScope';
 import { Touchable } from '@/components/ui/Touchable';
+import { useIsNarrowWindow } from '@/components/ui/useIsNarrowWindow';
 import { FLOATING_SHADOW, THEME_COLORS } from '@/constants/theme';
 
 const MIN_BOTTOM_MARGIN = 12;
@@ -69,6 +70,7 @@ export function TabBar({
   insets,
 }: BottomTabBarProps & { tabs: Tab[] }): ReactElement {
   const reportHeight = use(BottomTabBarHeightCallbackContext);
+  const isNarrow = useIsNarrowWindow();
   const appScheme = useScopeScheme();
   const selectedTab = tabs.find((tab) => tab.routeName === state.routes[state.index]?.name);
   const scheme = selectedTab?.isDark ? 'dark' : appScheme;
@@ -85,7 +87,7 @@ export function TabBar({
     <ThemeScope
       scheme={scheme}
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
-      className="absolute inset-x-0 bottom-0 px-1.5 min-[360px]:px-3"
+      className={mergeClassNames('absolute inset-x-0 bottom-0', isNarrow ? 'px-1.5' : 'px-3')}
       style={{ paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_MARGIN) }}
     >
       <LinearGradient

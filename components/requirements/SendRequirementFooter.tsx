@@ -1,9 +1,11 @@
 import { useRouter } from 'expo-router';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
+import { useIsNarrowWindow } from '@/components/ui/useIsNarrowWindow';
 import { useIsOnline } from '@/hooks/core/useIsOnline';
 import { useProfile } from '@/hooks/users/useProfile';
 
@@ -14,6 +16,7 @@ export function SendRequirementFooter({ storeId }: { storeId: string }): ReactEl
   const { t } = useTranslation();
   const router = useRouter();
   const isOnline = useIsOnline();
+  const isNarrow = useIsNarrowWindow();
   const profile = useProfile();
   if (profile.storeId === storeId || profile.blockedStoreIds.includes(storeId)) return null;
 
@@ -22,6 +25,7 @@ export function SendRequirementFooter({ storeId }: { storeId: string }): ReactEl
       {!isOnline && <OfflineHint />}
       <Button
         label={t('requirements.sendToStore')}
+        icon={isNarrow ? undefined : MessageCircle}
         isDisabled={!isOnline}
         onPress={() => router.push({ pathname: '/request/new', params: { storeId } })}
         className="px-2"
