@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { FieldValue } from 'firebase-admin/firestore';
 
 import { generateDocumentId } from '@/api/core/writes';
 import { MAX_ACTIVE_REQUIREMENT_COUNT } from '@/domain/requirements/requirement';
@@ -27,6 +28,17 @@ it('shows a reply on the open request as it arrives', async () => {
 
   expect(await screen.findByText('Ready by six.')).toBeOnTheScreen();
   expect(await screen.findByText('Answered')).toBeOnTheScreen();
+});
+
+it('offers to call a replying store whose stored listing has no phone field', async () => {
+  const { shopper, owner, requirementId } = await createOpenRequirement({ phone: '+442079460199' });
+  const listing = getAdminFirestore().doc(`listings/store_${owner.store.id}`);
+  await listing.update({ phone: FieldValue.delete() });
+  await sendReply(owner, requirementId);
+
+  await renderApp({ signedInAs: shopper, path: `/request/${requirementId}` });
+
+  expect(await screen.findByRole('button', { name: 'Call Corner Bakery' })).toBeOnTheScreen();
 });
 
 it('clears the unread badge once the shopper has opened the reply', async () => {

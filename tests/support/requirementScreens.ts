@@ -3,6 +3,7 @@ import { generateDocumentId } from '@/api/core/writes';
 import { getInboxQuery } from '@/api/requirements/inbox';
 import { createReply } from '@/api/requirements/replies';
 import { createRequirement } from '@/api/requirements/requirements';
+import type { Store } from '@/domain/stores/store';
 
 import { getAdminFirestore } from './adminSdk';
 import { buildRequirementDraft } from './builders/requirement';
@@ -33,9 +34,12 @@ export async function readRequirements({ userId }: TestUser) {
 }
 
 /** A shopper whose requirement has reached the one food store near them. */
-export async function createOpenRequirement() {
+export async function createOpenRequirement(storeFields: Partial<Store> = {}) {
   const shopper = await createTestUser();
-  const owner = await createTestStoreOwner({ location: moveNorth(shopper.location, 2) });
+  const owner = await createTestStoreOwner({
+    ...storeFields,
+    location: moveNorth(shopper.location, 2),
+  });
   const requirementId = await postRequirement(shopper);
   await waitUntil(async () => expect(await readInboxTexts(owner)).toEqual([REQUIREMENT_TEXT]));
   // A reply shows its store's listing, which another trigger writes.
