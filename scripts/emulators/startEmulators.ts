@@ -94,6 +94,8 @@ export async function startEmulators(options: EmulatorOptions): Promise<Emulator
         TMPDIR: runDirectory,
         XDG_CONFIG_HOME: runDirectory,
         FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+        // Otherwise discovery listens on a port that a simultaneous run can also pick, and hangs.
+        FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
         FUNCTIONS_EMULATOR_PARALLEL: String(MAX_PARALLEL_INVOCATIONS),
       },
       stdio: ['pipe', logFile.descriptor, logFile.descriptor],
