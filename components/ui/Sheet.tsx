@@ -66,7 +66,12 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
       keyboardBlurBehavior="restore"
       containerComponent={ModalContainer}
       backdropComponent={Backdrop}
-      backgroundStyle={{ backgroundColor: colors.background, borderRadius: 24 }}
+      backgroundStyle={{
+        backgroundColor: colors.background,
+        borderColor: colors.border,
+        borderWidth: 1,
+        borderRadius: 24,
+      }}
       handleIndicatorStyle={{ backgroundColor: colors.muted }}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">

@@ -4,6 +4,7 @@ import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FLOATING_SHADOW } from '@/constants/theme';
 import { hideToast, useToastState } from '@/hooks/core/useToast';
 
 import { Icon } from './Icon';
@@ -12,7 +13,7 @@ import { Touchable } from './Touchable';
 
 const DURATIONS_MS = { success: 3000, error: 6000 };
 
-/** Shows the current toast below the header's buttons, where the keyboard does not cover it. */
+/** Shows the current toast between the header's buttons, clear of the keyboard and any sheet. */
 export function ToastHost(): ReactElement | null {
   const toast = useToastState((state) => state.toast);
   const { top } = useSafeAreaInsets();
@@ -27,15 +28,24 @@ export function ToastHost(): ReactElement | null {
 
   if (!toast) return null;
   return (
-    <View className="absolute inset-x-4 mt-16" style={{ top }}>
+    <View
+      pointerEvents="box-none"
+      className="absolute inset-x-16 mt-2 items-center"
+      style={{ top }}
+    >
       <Touchable
         role="alert"
         label={toast.message}
         onPress={hideToast}
-        className="min-h-button flex-row items-center gap-3 rounded-card bg-foreground px-4 py-3"
+        className="min-h-touch max-w-full flex-row items-center gap-2 rounded-3xl bg-foreground px-4 py-2.5"
+        style={{ boxShadow: FLOATING_SHADOW }}
       >
-        <Icon icon={toast.tone === 'error' ? CircleAlert : CircleCheck} tone="background" />
-        <Text tone="background" className="flex-1 font-geist-medium">
+        <Icon
+          icon={toast.tone === 'error' ? CircleAlert : CircleCheck}
+          size={18}
+          tone="background"
+        />
+        <Text variant="captionStrong" tone="background" className="shrink">
           {toast.message}
         </Text>
       </Touchable>
