@@ -55,7 +55,7 @@ export function ShareCard({ listing, url }: { listing: Listing; url: string }): 
             {formatDetail(listing)}
           </Text>
         </View>
-        <QrCode value={url} size={QR_CODE_SIZE} />
+        <QrCode errorCorrection="L" value={url} size={QR_CODE_SIZE} />
       </View>
     </ThemeScope>
   );

@@ -20,7 +20,7 @@ export function BillCodeCard(): ReactElement {
       </Text>
       {/* Scanners need dark modules inside a light margin, so both themes use the light colours. */}
       <ThemeScope scheme="light" aria-hidden className="rounded-card bg-surface p-5">
-        <QrCode value={billCode} size={QR_CODE_SIZE} />
+        <QrCode errorCorrection="H" value={billCode} size={QR_CODE_SIZE} />
       </ThemeScope>
       <Text
         selectable

@@ -21,11 +21,13 @@ export function ScreenHeader({ title, children, onBack }: ScreenHeaderProps): Re
   const goBack = useGoBack();
   return (
     <View className="flex-row items-center gap-2 px-4 py-2">
-      <IconButton label={t('common.back')} icon={ChevronLeft} onPress={onBack ?? goBack} />
-      <Text role="heading" variant="title" numberOfLines={1} className="flex-1 text-center">
+      <View className="min-w-touch flex-1">
+        <IconButton label={t('common.back')} icon={ChevronLeft} onPress={onBack ?? goBack} />
+      </View>
+      <Text role="heading" variant="title" numberOfLines={1} className="shrink text-center">
         {title}
       </Text>
-      <View className="min-w-touch flex-row justify-end gap-2">{children}</View>
+      <View className="min-w-touch flex-1 flex-row justify-end gap-2">{children}</View>
     </View>
   );
 }

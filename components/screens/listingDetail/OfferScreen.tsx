@@ -37,7 +37,7 @@ function OfferHeadline({ offer }: { offer: Offer }): ReactElement {
   return (
     <>
       <View>
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1.5">
           <Text
             role="heading"
             variant="display"
