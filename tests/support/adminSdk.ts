@@ -5,9 +5,16 @@ import { type Firestore, getFirestore } from 'firebase-admin/firestore';
 import { EMULATOR_PROJECT_ID } from '@/dev/emulators';
 
 import { getIsolatedProjectId } from './isolatedProjectId';
+import { retryClosedTransactions } from './retryClosedTransactions';
+
+function createAdminApp(projectId: string): App {
+  const app = initializeApp({ projectId }, projectId);
+  retryClosedTransactions(getFirestore(app));
+  return app;
+}
 
 function getAdminApp(projectId: string): App {
-  return getApps().find((app) => app.name === projectId) ?? initializeApp({ projectId }, projectId);
+  return getApps().find((app) => app.name === projectId) ?? createAdminApp(projectId);
 }
 
 afterAll(() => Promise.all(getApps().map(deleteApp)));
