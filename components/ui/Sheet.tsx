@@ -15,6 +15,14 @@ import { useRegisterSheet } from './SheetHost';
 import { Text } from './Text';
 import { ThemeScope, useScopeScheme, useThemeColors } from './ThemeScope';
 
+const BACKGROUND_SHAPE = {
+  borderRadius: 0,
+  borderTopLeftRadius: 24,
+  borderTopRightRadius: 24,
+  borderWidth: 1,
+  borderBottomWidth: 0,
+};
+
 export const IsInSheetContext = createContext(false);
 
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
@@ -66,12 +74,10 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
       keyboardBlurBehavior="restore"
       containerComponent={ModalContainer}
       backdropComponent={Backdrop}
-      backgroundStyle={{
-        backgroundColor: colors.background,
-        borderColor: colors.border,
-        borderWidth: 1,
-        borderRadius: 24,
-      }}
+      backgroundStyle={[
+        BACKGROUND_SHAPE,
+        { backgroundColor: colors.background, borderColor: colors.border },
+      ]}
       handleIndicatorStyle={{ backgroundColor: colors.muted }}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">

@@ -1,4 +1,5 @@
 import type { Preview, Scenarios } from '../scenario';
+import { setStoreDaytime } from '../setStoreDaytime';
 
 async function submitSearch({ page }: Preview, text: string): Promise<void> {
   await page.getByRole('searchbox').fill(text);
@@ -12,6 +13,7 @@ function clickButton({ page }: Preview, name: string): Promise<void> {
 const scenarios: Scenarios = {
   async results(preview) {
     const { page, openApp, createUser, waitForText, captureScreen } = preview;
+    await setStoreDaytime(page);
     await openApp('/search', await createUser());
     await waitForText('wireless headphones');
     await captureScreen('start');
