@@ -8,15 +8,18 @@ import { FLOATING_SHADOW } from '@/constants/theme';
 import { hideToast, useToastState } from '@/hooks/core/useToast';
 
 import { Icon } from './Icon';
+import { mergeClassNames } from './mergeClassNames';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 const DURATIONS_MS = { success: 3000, error: 6000 };
 
-/** Shows the current toast between the header's buttons, clear of the keyboard and any sheet. */
+/** Shows the current toast beside the back button, clear of the keyboard and any sheet. */
 export function ToastHost(): ReactElement | null {
   const toast = useToastState((state) => state.toast);
   const { top } = useSafeAreaInsets();
+  const isNarrow = useIsNarrowWindow();
 
   useEffect(() => {
     if (!toast) return;
@@ -30,7 +33,10 @@ export function ToastHost(): ReactElement | null {
   return (
     <View
       pointerEvents="box-none"
-      className="absolute inset-x-16 mt-2 items-center"
+      className={mergeClassNames(
+        'absolute left-16 mt-2 items-center',
+        isNarrow ? 'right-4' : 'right-16',
+      )}
       style={{ top }}
     >
       <Touchable
