@@ -35,6 +35,12 @@ const sharedOptions = {
   ],
 };
 
+/** For every project whose tests use the Firebase client SDK; see nativeResolver.js. */
+const nativeFirebaseOptions = {
+  testEnvironment: '<rootDir>/tests/support/jest/nativeEnvironment.js',
+  resolver: '<rootDir>/tests/support/jest/nativeResolver.js',
+};
+
 /** Jest applies the first pattern that matches. */
 function createTransform(preset, platform) {
   return {
@@ -62,8 +68,7 @@ function createNativeProject(platform, testPatterns, { watchPlugins, ...preset }
     ...sharedOptions,
     displayName: platform,
     testMatch: testPatterns.map((pattern) => `<rootDir>/${pattern}`),
-    testEnvironment: '<rootDir>/tests/support/jest/nativeEnvironment.js',
-    resolver: '<rootDir>/tests/support/jest/nativeResolver.js',
+    ...nativeFirebaseOptions,
     transform: createTransform(preset, platform),
     moduleNameMapper: {
       '\\.css$': '<rootDir>/tests/support/mocks/stylesheet.js',
@@ -88,8 +93,8 @@ module.exports = {
   testTimeout: 120_000,
   projects: [
     createNodeProject('unit', '!(tests)/**/*.test.ts'),
-    createNodeProject('rules', 'tests/rules/**/*.test.ts'),
-    createNodeProject('functions', 'tests/functions/**/*.test.ts'),
+    { ...createNodeProject('rules', 'tests/rules/**/*.test.ts'), ...nativeFirebaseOptions },
+    { ...createNodeProject('functions', 'tests/functions/**/*.test.ts'), ...nativeFirebaseOptions },
     createNativeProject('ios', [ACCEPTANCE_PATTERN, COMPONENT_PATTERN], iosPreset),
     createNativeProject('android', [SPECIFICATION_PATTERN], androidPreset),
   ],

@@ -6,6 +6,7 @@ import { doc, type Firestore, setLogLevel, writeBatch } from 'firebase/firestore
 import { convertToDocumentData } from '@/domain/documents/conversion';
 
 import { getIsolatedProjectId } from './isolatedProjectId';
+import { LONG_POLLING_SETTINGS } from './testBackend';
 
 type RulesEnvironment = {
   /** A client signed in as `userId`. */
@@ -36,10 +37,10 @@ export function setUpRulesEnvironment(): RulesEnvironment {
 
   return {
     getUserFirestore: (userId) =>
-      toModularFirestore(environment.authenticatedContext(userId).firestore()),
+      toModularFirestore(environment.authenticatedContext(userId).firestore(LONG_POLLING_SETTINGS)),
     seedDocuments: (documentsByPath) =>
       environment.withSecurityRulesDisabled((context) => {
-        const firestore = toModularFirestore(context.firestore());
+        const firestore = toModularFirestore(context.firestore(LONG_POLLING_SETTINGS));
         const batch = writeBatch(firestore);
         for (const [path, data] of Object.entries(documentsByPath)) {
           batch.set(doc(firestore, path), convertToDocumentData(data));

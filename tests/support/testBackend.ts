@@ -10,6 +10,9 @@ import type { Backend } from '@/services/backend/types';
 
 import { registerCleanup } from './cleanups';
 
+/** xhr2 cannot stream a response. */
+export const LONG_POLLING_SETTINGS = { experimentalForceLongPolling: true };
+
 function readPort(hostAndPort: string | undefined): number {
   if (!hostAndPort) throw new Error('No emulator address is set: run the tests with `npm test`');
   return Number(hostAndPort.split(':')[1]);
@@ -26,10 +29,10 @@ export function getEmulatorAddress(): EmulatorAddress {
   };
 }
 
-/** xhr2 cannot stream a response. Call it before creating the backend of the app `appName`. */
+/** Call it before creating the backend of the app `appName`. */
 export function enableLongPolling(appName?: string): void {
   const app = initializeApp(EMULATOR_FIREBASE_OPTIONS, appName);
-  initializeFirestore(app, { experimentalForceLongPolling: true });
+  initializeFirestore(app, LONG_POLLING_SETTINGS);
 }
 
 export async function closeBackend({ firestore }: Backend): Promise<void> {

@@ -30,6 +30,7 @@ module.exports = class NativeEnvironment extends ReactNativeEnvironment {
   async setup() {
     await super.setup();
 
+    this.global.XMLHttpRequest = XMLHttpRequest;
     // Expo's set-up replaces these with inert mocks, and setUpNativeTests.ts restores them.
     this.global.nodeNetworkGlobals = { fetch, Headers, Request, Response, XMLHttpRequest };
 
