@@ -1,6 +1,8 @@
 // The Firestore emulator keeps the targets of a closed WebChannel, and reruns their queries at every
 // write, which slows all later tests. This module records each channel, to remove its targets.
 
+const fetchOnNewConnection = require('./fetchOnNewConnection');
+
 const SESSION_ID_PATTERN = /\["c","([^"]+)"/;
 
 /** By session ID: the channel's last request URL, and its JSON messages by their index. */
@@ -46,7 +48,7 @@ async function removeChannelTargets([sessionId, { url, messages }]) {
   url.host = process.env.FIRESTORE_EMULATOR_HOST;
   url.searchParams.set('SID', sessionId);
   url.searchParams.set('RID', Number(url.searchParams.get('RID')) + 1);
-  await fetch(url, { method: 'POST', body });
+  await fetchOnNewConnection(url, { method: 'POST', body });
 }
 
 async function removeAllTargets() {

@@ -3,6 +3,7 @@ const { Agent } = require('node:http');
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
 const NodeXMLHttpRequest = require('xhr2');
 
+const fetchOnNewConnection = require('./fetchOnNewConnection');
 const { recordRequest, removeAllTargets } = require('./listenChannels');
 
 // A reused connection fails when the emulator has closed it, and xhr2 does not retry.
@@ -30,9 +31,16 @@ module.exports = class NativeEnvironment extends ReactNativeEnvironment {
   async setup() {
     await super.setup();
 
-    this.global.XMLHttpRequest = XMLHttpRequest;
+    const networkGlobals = {
+      fetch: fetchOnNewConnection,
+      Headers,
+      Request,
+      Response,
+      XMLHttpRequest,
+    };
+    Object.assign(this.global, networkGlobals);
     // Expo's set-up replaces these with inert mocks, and setUpNativeTests.ts restores them.
-    this.global.nodeNetworkGlobals = { fetch, Headers, Request, Response, XMLHttpRequest };
+    this.global.nodeNetworkGlobals = networkGlobals;
 
     // The app's long timers, such as the query cache's garbage collection, would keep jest alive.
     this.global.setTimeout = (...timerArguments) => {
